@@ -1,0 +1,4 @@
+export * from './days';
+export * from './lists';
+export * from './random';
+export * from './words';
