@@ -1,1 +1,2 @@
 export * from './schemas';
+export { isShielded, type LockPlan, type Span } from './lock';

@@ -1,0 +1,72 @@
+import type { Event, Notification } from '@notifee/react-native';
+import { NativeModules } from 'react-native';
+import { type Notice, NOTICE_IDS, noticesDue } from './due';
+import type { Notices, NoticeTarget } from './types';
+
+type Notifee = typeof import('@notifee/react-native');
+
+// Importing Notifee throws in a build that lacks its native half.
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const library: Notifee | null = NativeModules.NotifeeApiModule ? require('@notifee/react-native') : null;
+
+const listeners = new Set<(target: NoticeTarget) => void>();
+let unheard: NoticeTarget | null = null;
+let queue: Promise<unknown> = Promise.resolve();
+
+function opened(notification: Notification | undefined) {
+  const target = notification?.data?.target === 'session' ? 'session' : 'today';
+  unheard = listeners.size === 0 ? target : null;
+  listeners.forEach((listener) => listener(target));
+}
+
+if (library) {
+  const onEvent = async ({ type, detail }: Event) => {
+    if (type === library.EventType.PRESS) opened(detail.notification);
+  };
+  library.default.onForegroundEvent(onEvent);
+  library.default.onBackgroundEvent(onEvent);
+}
+
+async function post({ default: notifee, AlarmType, AndroidImportance, TriggerType }: Notifee, notice: Notice) {
+  const channelId = await notifee.createChannel(
+    notice.quiet
+      ? { id: 'relock', name: 'Daily lock', importance: AndroidImportance.LOW }
+      : { id: 'focus', name: 'Focus blocks', importance: AndroidImportance.HIGH, sound: 'default' },
+  );
+  await notifee.createTriggerNotification(
+    {
+      id: notice.id,
+      title: notice.title,
+      body: notice.body,
+      data: { target: notice.target },
+      android: { channelId, smallIcon: 'pilfer_notice', pressAction: { id: 'default' } },
+      ios: notice.quiet ? { interruptionLevel: 'passive' } : { sound: 'default' },
+    },
+    // An inexact alarm, which needs no permission and still fires in Doze.
+    { type: TriggerType.TIMESTAMP, timestamp: notice.at, alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE } },
+  );
+}
+
+async function replacePending(notifee: Notifee, due: Notice[]) {
+  await notifee.default.cancelTriggerNotifications([...NOTICE_IDS]);
+  await Promise.allSettled(due.map((notice) => post(notifee, notice)));
+}
+
+export const notices: Notices = {
+  async askPermission() {
+    if (!library) return false;
+    const settings = await library.default.requestPermission().catch(() => null);
+    return settings !== null && settings.authorizationStatus >= library.AuthorizationStatus.AUTHORIZED;
+  },
+  async schedule(plan, now) {
+    if (!library) return;
+    queue = queue.then(() => replacePending(library, noticesDue(plan, now))).catch(() => undefined);
+    await queue;
+  },
+  onOpen(listener) {
+    listeners.add(listener);
+    if (unheard) listener(unheard);
+    unheard = null;
+    return () => void listeners.delete(listener);
+  },
+};

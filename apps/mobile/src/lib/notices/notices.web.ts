@@ -1,0 +1,7 @@
+import type { Notices } from './types';
+
+export const notices: Notices = {
+  askPermission: async () => false,
+  schedule: async () => undefined,
+  onOpen: () => () => undefined,
+};

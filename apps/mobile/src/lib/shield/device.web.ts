@@ -1,0 +1,3 @@
+import { createLocalDriver } from './drivers/local';
+
+export const { driver, preview } = createLocalDriver(globalThis.localStorage);

@@ -1,0 +1,3 @@
+export * from './plan';
+export { isShielded } from './rule';
+export * from './state';
