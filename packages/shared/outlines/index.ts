@@ -1,0 +1,2 @@
+export { readCourseCode } from './course-code';
+export { guessField, tableOutline } from './outline';
