@@ -1,0 +1,57 @@
+import { sum } from '@pilfer/shared/basics';
+import { LIMITS, type NotePage } from '@pilfer/shared/schemas';
+import { areaOf, wholeOf } from '../geometry';
+import { composePages } from '../layout/compose';
+import { refusals } from '../refusal';
+import { UNREADABLE, type Sheet } from '../sheet';
+import { shareOf } from '../statistics';
+import { readDrawings, rulesOf, type Drawing } from './drawings';
+import { withDocument, withPage, type Engine } from './engine';
+import type { PagePart } from './render';
+import { readRuns } from './words';
+
+export type FigureRequest = PagePart;
+/** An `illustration` is a picture among slides of text: it is worth reading, but not worth a review. */
+export type ScanRequest = { page: number; illustration: boolean };
+export type PdfText = { pageCount: number; pages: NotePage[]; scans: ScanRequest[]; figures: FigureRequest[] };
+
+type PdfPage = { sheet: Sheet; drawings: Drawing[]; turns: number };
+
+/** Reads the text layer, and says what must be read from pixels. Pages in `scanned` replace their text layer. */
+export async function readPdfText(bytes: Uint8Array, scanned: Sheet[] = []): Promise<PdfText> {
+  const pages = await withDocument(bytes, readPages);
+  const pictured = pages.filter(needsScan);
+  const isDeck = pictured.length <= pages.length / 2 && shareOf(pages, ({ sheet }) => sheet.width > sheet.height) > 0.5;
+  const sheets = pages.map(({ sheet }) => scanned.find((scan) => scan.number === sheet.number) ?? sheet);
+  return {
+    pageCount: pages.length,
+    pages: composePages(sheets),
+    scans: pictured.map(({ sheet }) => ({ page: sheet.number, illustration: isDeck })),
+    figures: [],
+  };
+}
+
+function readPages(engine: Engine, document: number): PdfPage[] {
+  const pageCount = engine.call.FPDF_GetPageCount(document);
+  if (pageCount < 1) throw refusals.damagedPdf();
+  if (pageCount > LIMITS.pages) throw refusals.tooManyPages(pageCount);
+  return Array.from({ length: pageCount }, (_, index) =>
+    withPage(engine, document, index + 1, (page) => {
+      const { runs, view } = readRuns(engine, page);
+      const drawings = readDrawings(engine, page, view);
+      const { width, height, turns } = view;
+      const rules = rulesOf(drawings, view);
+      const sheet = { number: index + 1, width, height, runs, rules, labels: [], measured: false, needsReview: false };
+      return { sheet, drawings, turns };
+    }),
+  );
+}
+
+function needsScan({ sheet, drawings }: PdfPage): boolean {
+  const words = sheet.runs.flatMap((run) => run.words);
+  if (shareOf(words, (word) => word.text.includes(UNREADABLE)) > 0.4) return true;
+  const pictured = sum(drawings.filter(({ kind }) => kind === 'image').map(areaOf)) / areaOf(wholeOf(sheet));
+  if (!words.length) return pictured > 0.03 || drawings.some(({ kind }) => kind === 'shape');
+  // Scanner apps and libraries stamp a line of real text on a picture of a page.
+  return pictured > 0.6 && words.length < 25 && sheet.runs.every((run) => run.size < sheet.height / 35);
+}
