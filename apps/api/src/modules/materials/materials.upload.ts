@@ -1,0 +1,58 @@
+import { readFile } from 'node:fs/promises';
+import type { Processing } from '@pilfer/shared/schemas';
+import type { Backend } from '../../backend';
+import { fileKey, uploadFolder } from '../../services/files';
+import { removeFoldersAfter } from '../../services/jobs/sweep';
+import { withLedger, type Ledger } from '../../services/ledger';
+import { deleted, Problem } from '../../utils/problem';
+import { findIntake, saveIntake } from './materials.intake';
+import { queueReading } from './materials.reading';
+import type { Arrival } from './materials.receive';
+
+/** Answers an upload whose files the server already holds, and reads them again if that failed before. */
+async function answerRepeat(backend: Backend, ledger: Ledger, { material, digest }: Arrival) {
+  if (await ledger.anyDeleted([material.id, material.courseId])) throw deleted('material');
+  if ((await findIntake(ledger, material.id))?.upload?.digest !== digest) return undefined;
+  await ledger.merge([{ table: 'material', row: material }]);
+  const processing = await ledger.get('processing', material.id);
+  return processing?.status === 'failed' ? queueReading(backend, ledger, material) : processing;
+}
+
+async function adoptUpload(backend: Backend, ledger: Ledger, arrival: Arrival, id: string): Promise<Processing> {
+  const { material, digest } = arrival;
+  const discard = (uploadId: string) =>
+    removeFoldersAfter(backend, ledger, [uploadFolder(ledger.accountId, material.id, uploadId)]);
+  const repeat = await answerRepeat(backend, ledger, arrival);
+  if (repeat) return discard(id).then(() => repeat);
+
+  const earlier = (await findIntake(ledger, material.id))?.upload;
+  if (earlier) await discard(earlier.id);
+  const files = arrival.files.map(({ name, type }) => ({ name, type }));
+  await saveIntake(ledger, material, { upload: { id, digest, files } });
+  await ledger.merge([{ table: 'material', row: material }]);
+  return queueReading(backend, ledger, material);
+}
+
+/** The files are stored before the reply. Other files under the same id are a retake, and replace the first. */
+export async function storeUpload(backend: Backend, accountId: string, arrival: Arrival): Promise<Processing> {
+  const { database, files } = backend;
+  const repeat = await withLedger(database, accountId, async (ledger) => {
+    const answer = await answerRepeat(backend, ledger, arrival);
+    // Noted before any file is stored, so that a deletion finds the files even if the process dies below.
+    if (!answer) await saveIntake(ledger, arrival.material);
+    return answer;
+  });
+  if (repeat) return repeat;
+
+  const uploadId = crypto.randomUUID();
+  const folder = uploadFolder(accountId, arrival.material.id, uploadId);
+  for (const [index, { path }] of arrival.files.entries())
+    await files.put(fileKey(folder, index), await readFile(path));
+  return withLedger(database, accountId, (ledger) => adoptUpload(backend, ledger, arrival, uploadId)).catch(
+    async (error: unknown) => {
+      // After any other error the commit may have gone through, and the files must stay.
+      if (error instanceof Problem) await files.removeFolder(folder);
+      throw error;
+    },
+  );
+}
