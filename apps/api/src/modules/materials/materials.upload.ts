@@ -46,13 +46,16 @@ export async function storeUpload(backend: Backend, accountId: string, arrival: 
 
   const uploadId = crypto.randomUUID();
   const folder = uploadFolder(accountId, arrival.material.id, uploadId);
-  for (const [index, { path }] of arrival.files.entries())
-    await files.put(fileKey(folder, index), await readFile(path));
-  return withLedger(database, accountId, (ledger) => adoptUpload(backend, ledger, arrival, uploadId)).catch(
-    async (error: unknown) => {
-      // After any other error the commit may have gone through, and the files must stay.
-      if (error instanceof Problem) await files.removeFolder(folder);
-      throw error;
-    },
-  );
+  let stored = 0;
+  try {
+    for (const { path } of arrival.files) {
+      await files.put(fileKey(folder, stored), await readFile(path));
+      stored += 1;
+    }
+    return await withLedger(database, accountId, (ledger) => adoptUpload(backend, ledger, arrival, uploadId));
+  } catch (error) {
+    // A commit that reports a fault may still have gone through, and then the files must stay.
+    if (stored < arrival.files.length || error instanceof Problem) await files.removeFolder(folder);
+    throw error;
+  }
 }

@@ -57,7 +57,7 @@ export class JobQueue extends EventEmitter<{ added: [QueueName]; dropped: [id: s
         expireInSeconds: this.policy.leaseSeconds,
         retryLimit: NO_RETRY_LIMIT,
         retryDelay: this.policy.retrySeconds,
-        retryBackoff: true,
+        retryBackoff: this.policy.retrySeconds > 0,
       },
     );
     if (id === null) throw new Error('The job was not queued');
