@@ -4,7 +4,17 @@ import { commonest } from './statistics';
 /** Stands for a character that could not be read. A sentence that holds one is left out. */
 export const UNREADABLE = '\ufffd';
 
-export type Word = Rect & { text: string; size: number; baseline: number; bold: boolean; mono: boolean };
+/** A gap of this many ems parts two runs. */
+export const WIDE_GAP = 0.9;
+
+export type Word = Rect & {
+  text: string;
+  size: number;
+  baseline: number;
+  bold: boolean;
+  mono: boolean;
+  unsure?: boolean;
+};
 
 /** Words on one baseline with no wide gap between them. */
 export type Run = Rect & { words: Word[]; text: string; size: number; baseline: number };

@@ -2,8 +2,7 @@ import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import Tesseract from 'tesseract.js';
 import type { Raster } from '../pdf/render';
-
-export type Language = 'eng' | 'fra' | 'deu' | 'spa';
+import type { Language } from './language';
 
 const engines = new Map<Language, Promise<Tesseract.Worker>>();
 
@@ -22,20 +21,32 @@ async function engineFor(language: Language): Promise<Tesseract.Worker> {
     cacheMethod: 'none',
     // Without a handler the library throws outside the promise, which it rejects as well.
     errorHandler: () => {},
+  }).then(async (worker) => {
+    await worker.setParameters({
+      tessedit_pageseg_mode: Tesseract.PSM.RAW_LINE,
+      tessedit_do_invert: '0',
+      user_defined_dpi: '300',
+    });
+    return worker;
   });
   engines.set(language, engine);
   return engine;
 }
 
-/** Reads dark text on white from a grey image. */
-export async function recognise(grey: Raster, language: Language, mode: 'line' | 'page'): Promise<Tesseract.Line[]> {
+export type ReadWord = { text: string; confidence: number; from: number; to: number };
+
+/** Reads one straight line of dark text on white. Confidence runs from 0 to 100. */
+export async function recognise(line: Raster, language: Language): Promise<ReadWord[]> {
   const engine = await engineFor(language);
-  const portableGreymap = Buffer.concat([Buffer.from(`P5 ${grey.width} ${grey.height} 255\n`), grey.data]);
-  const settings: Partial<Tesseract.RecognizeOptions & Tesseract.WorkerParams> = {
-    tessedit_pageseg_mode: mode === 'line' ? Tesseract.PSM.RAW_LINE : Tesseract.PSM.AUTO,
-    tessedit_do_invert: '0',
-    user_defined_dpi: '300',
-  };
-  const { data } = await engine.recognize(portableGreymap, settings, { blocks: true, text: false });
-  return (data.blocks ?? []).flatMap((block) => block.paragraphs).flatMap((paragraph) => paragraph.lines);
+  const portableGreymap = Buffer.concat([Buffer.from(`P5 ${line.width} ${line.height} 255\n`), line.data]);
+  const { data } = await engine.recognize(portableGreymap, {}, { blocks: true, text: false });
+  return (data.blocks ?? [])
+    .flatMap((block) => block.paragraphs.flatMap((paragraph) => paragraph.lines.flatMap((found) => found.words)))
+    .map(({ text, confidence, bbox }) => ({
+      text: text.replace(/[\ufb00-\ufb06]/g, (ligature) => ligature.normalize('NFKC')).trim(),
+      confidence,
+      from: bbox.x0,
+      to: bbox.x1,
+    }))
+    .filter((word) => word.text);
 }

@@ -2,32 +2,38 @@ import { sum } from '@pilfer/shared/basics';
 import { LIMITS, type NotePage } from '@pilfer/shared/schemas';
 import { areaOf, wholeOf } from '../geometry';
 import { composePages } from '../layout/compose';
+import { withoutFurniture } from '../layout/furniture';
+import { collapseSteps } from '../layout/slides';
 import { refusals } from '../refusal';
 import { UNREADABLE, type Sheet } from '../sheet';
 import { shareOf } from '../statistics';
-import { readDrawings, rulesOf, type Drawing } from './drawings';
+import { readDrawings, rulesOf } from './drawings';
 import { withDocument, withPage, type Engine } from './engine';
-import type { PagePart } from './render';
+import { separateFigures, type FigureRequest, type PdfPage } from './figures';
+import { mendLigatures } from './ligatures';
+import { splitAtRules, withDrawnBullets } from './marks';
+
 import { readRuns } from './words';
 
-export type FigureRequest = PagePart;
 /** An `illustration` is a picture among slides of text: it is worth reading, but not worth a review. */
 export type ScanRequest = { page: number; illustration: boolean };
 export type PdfText = { pageCount: number; pages: NotePage[]; scans: ScanRequest[]; figures: FigureRequest[] };
-
-type PdfPage = { sheet: Sheet; drawings: Drawing[]; turns: number };
 
 /** Reads the text layer, and says what must be read from pixels. Pages in `scanned` replace their text layer. */
 export async function readPdfText(bytes: Uint8Array, scanned: Sheet[] = []): Promise<PdfText> {
   const pages = await withDocument(bytes, readPages);
   const pictured = pages.filter(needsScan);
   const isDeck = pictured.length <= pages.length / 2 && shareOf(pages, ({ sheet }) => sheet.width > sheet.height) > 0.5;
-  const sheets = pages.map(({ sheet }) => scanned.find((scan) => scan.number === sheet.number) ?? sheet);
+  const read = pages.map(({ sheet }) => scanned.find((scan) => scan.number === sheet.number) ?? sheet);
+  const kept = collapseSteps(withoutFurniture(mendLigatures(read)));
+  const { sheets, figures } = separateFigures(
+    kept.map((sheet) => ({ drawings: [], turns: 0, ...pages[sheet.number - 1], sheet })),
+  );
   return {
     pageCount: pages.length,
     pages: composePages(sheets),
     scans: pictured.map(({ sheet }) => ({ page: sheet.number, illustration: isDeck })),
-    figures: [],
+    figures,
   };
 }
 
@@ -37,8 +43,9 @@ function readPages(engine: Engine, document: number): PdfPage[] {
   if (pageCount > LIMITS.pages) throw refusals.tooManyPages(pageCount);
   return Array.from({ length: pageCount }, (_, index) =>
     withPage(engine, document, index + 1, (page) => {
-      const { runs, view } = readRuns(engine, page);
+      const { runs: bare, view } = readRuns(engine, page);
       const drawings = readDrawings(engine, page, view);
+      const runs = withDrawnBullets(splitAtRules(bare, drawings), drawings);
       const { width, height, turns } = view;
       const rules = rulesOf(drawings, view);
       const sheet = { number: index + 1, width, height, runs, rules, labels: [], measured: false, needsReview: false };

@@ -1,5 +1,6 @@
 import type { Rect } from '../geometry';
-import { runOf, UNREADABLE, type Run, type Word } from '../sheet';
+import { UNSPACED_SCRIPT } from '../layout/wording';
+import { runOf, UNREADABLE, WIDE_GAP, type Run, type Word } from '../sheet';
 import { commonest, splitWhere } from '../statistics';
 import { characterOf, faceOf, joinMarks, scriptOf, type Face } from './characters';
 import { combine, mapRect, OUT_BYTES, readMatrix, viewOf, type Engine, type View } from './engine';
@@ -9,8 +10,6 @@ type Style = { face: Face; size: number; baseline: number; turns: number | null 
 /** Characters of one style with no space between them. */
 type Piece = Rect & { text: string; style: Style; spaced: boolean };
 
-export const WIDE_GAP = 0.9;
-const UNSPACED_SCRIPT = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\u3000-\u303f\uff00-\uffef]/u;
 const isSpace = (code: number) =>
   code === 32 ||
   code === 10 ||
@@ -114,7 +113,7 @@ function joinPieces(pieces: Piece[]): Run[] {
     const size = Math.max(style.size, piece.style.size);
     const gap = Math.max(piece.left - before.right, before.left - piece.right);
     const shift = Math.min(...[style, before.style].map(({ baseline }) => Math.abs(piece.style.baseline - baseline)));
-    return shift > size * 0.55 || gap > size * (piece.style.face.mono ? 1.5 : WIDE_GAP);
+    return shift > size * 0.55 || gap > size * (piece.style.face.mono && before.style.face.mono ? 6 : WIDE_GAP);
   });
   return lines.map((line) => {
     const main = line.reduce((best, piece) => (piece.style.size > best.style.size * 1.1 ? piece : best)).style;
@@ -123,11 +122,15 @@ function joinPieces(pieces: Piece[]): Run[] {
     const words = splitWhere(line, (piece, before) => {
       const gap = (piece.left - before.right) / main.size;
       if (before.text === '\u0338' || before.text === '↦') return gap > 0.15;
-      if (isScript(piece) && gap < 0.12) return false;
+      if ((isScript(piece) || isScript(before)) && gap < 0.12) return false;
       if (gap < 0.6 && UNSPACED_SCRIPT.test(piece.text[0] ?? '') && UNSPACED_SCRIPT.test(before.text.at(-1) ?? ''))
         return false;
       return piece.spaced || gap > 0.2;
     });
+    const [first, second] = line;
+    // Slides draw the numbers of a list small, inside a ball.
+    if (second && isScript(first) && /^\d+$/.test(first.text) && second.left - first.right > main.size * 0.5)
+      Object.assign(first, { text: `${first.text}.`, style: main });
     return runOf(words.map((word) => wordOf(word, main, isScript)));
   });
 }
@@ -141,7 +144,9 @@ function wordOf(pieces: [Piece, ...Piece[]], main: Style, isScript: (piece: Piec
     const text = part.map((piece) => piece.text).join('');
     if (!level(part[0]) || /^[•▶►▸■●◦∙·]$/.test(text)) return text;
     // Small type stacked with nothing to lean on is a fraction, which plain text would turn into another number.
-    return index === 1 && level(pieces[0]) ? UNREADABLE : scriptOf(text, level(part[0]) > 0);
+    const isFraction =
+      index === 1 ? level(pieces[0]) !== 0 : parts.length === 1 && /\p{L}/u.test(text) && text.length < 4;
+    return isFraction ? UNREADABLE : scriptOf(text, level(part[0]) > 0);
   });
   return {
     left: Math.min(pieces[0].left, (pieces.at(-1) ?? longest).left),

@@ -1,5 +1,6 @@
 import type { Refusal } from '@pilfer/shared/schemas';
 import { composePages } from '../layout/compose';
+import { withoutFurniture } from '../layout/furniture';
 import { readPdfText, type PdfText } from '../pdf/document';
 import { RefusedFile } from '../refusal';
 import type { Sheet } from '../sheet';
@@ -13,7 +14,7 @@ type PixelInput<Name extends keyof Awaited<ReturnType<typeof pixels>>> = Paramet
 const tasks = {
   pdfText: ({ bytes, scanned }: { bytes: Uint8Array; scanned?: Sheet[] }): Promise<PdfText> =>
     readPdfText(bytes, scanned),
-  compose: async (sheets: Sheet[]) => composePages(sheets),
+  compose: async (sheets: Sheet[]) => composePages(withoutFurniture(sheets)),
   photo: async (input: PixelInput<'readPhoto'>) => (await pixels()).readPhoto(input),
   pdfScan: async (input: PixelInput<'readPdfScan'>) => (await pixels()).readPdfScan(input),
   pdfFigure: async (input: PixelInput<'readPdfFigure'>) => (await pixels()).readPdfFigure(input),

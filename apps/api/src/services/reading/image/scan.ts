@@ -1,0 +1,164 @@
+import { areaOf, heightOf, shareInside, widthOf, type Rect } from '../geometry';
+import type { Drawing } from '../pdf/drawings';
+import type { Raster } from '../pdf/render';
+import { runOf, type Run } from '../sheet';
+import { median, shareOf } from '../statistics';
+import type { BlobMap } from './blobs';
+import { lightShare, negative } from './ink';
+import { languageOf, type Language } from './language';
+import { confidenceOf, lettersIn, readLine, type ReadLine, type SeenWord } from './read-line';
+import { findTextLines, type TextLine } from './text-lines';
+import { mapOf, surveyUpright } from './upright';
+
+/** What an image holds once it is turned by `angle`. */
+export type Scan = {
+  angle: number;
+  width: number;
+  height: number;
+  runs: Run[];
+  lines: TextLine[];
+  drawings: Drawing[];
+  verdict: 'sure' | 'doubtful' | 'blank';
+};
+
+const MOST_LINES = 500;
+const SURE = 78;
+
+export async function scanImage(source: Raster, mayBeTurned: boolean): Promise<Scan> {
+  const light = lightShare(source);
+  const inverted = (grey: Raster) => ({ ...grey, data: negative(grey.data) });
+  const { angle, grey, map, lines, sample } = await surveyUpright(
+    light > 0.55 ? inverted(source) : source,
+    mayBeTurned,
+  );
+  const language = languageOf(sample.flatMap(({ words }) => words.map((word) => word.text)));
+  let read = await readAll(lines, map, language, language === 'eng' ? sample : []);
+
+  // Slides and diagrams often have both: dark words on the page, and light ones in filled boxes.
+  if (Math.min(light, 1 - light) > 0.06 && lettersIn(read.filter(isSure).flatMap(({ words }) => words)) < 900) {
+    const other = mapOf(inverted(grey));
+    const unread = findTextLines(other).filter(
+      (line) =>
+        line.letters.length > 2 &&
+        !read.some((one) => isSure(one) && one.words.length && shareInside(line, one.line) > 0.3),
+    );
+    const found = (
+      await readAll(
+        unread.filter((line) => clutterAround(line, other) < 0.1),
+        other,
+        language,
+      )
+    ).filter(isSure);
+    read = [...read.filter((one) => !found.some(({ line }) => shareInside(one.line, line) > 0.5)), ...found];
+  }
+
+  const writing = read.filter(
+    ({ line }) => widthOf(line) > line.rise * 3.5 && line.letters.length > 2 && clutterAround(line, map) < 0.12,
+  );
+  const verdict = verdictOn(read, writing);
+  const kept = verdict === 'blank' ? [] : read.filter((one) => isWorthKeeping(one, writing.includes(one), verdict));
+  const { width, height } = map;
+  return {
+    angle,
+    width,
+    height,
+    verdict,
+    runs: runsOf(kept),
+    lines: kept.map(({ line }) => line),
+    drawings: drawingsOf(map, kept),
+  };
+}
+
+async function readAll(
+  lines: TextLine[],
+  map: BlobMap,
+  language: Language,
+  known: ReadLine[] = [],
+): Promise<ReadLine[]> {
+  const likely = lines
+    .filter((line) => line.letters.length > 5 || clutterAround(line, map) < 0.1)
+    .sort((a, b) => widthOf(b) / b.rise - widthOf(a) / a.rise);
+  const read: ReadLine[] = [];
+  for (const line of likely.slice(0, MOST_LINES))
+    read.push(known.find((one) => one.line === line) ?? (await readLine(line, map, language)));
+  return read;
+}
+
+const isSure = ({ confidence, words }: ReadLine) =>
+  confidence >= SURE && words.some((word) => /\p{L}{3}/u.test(word.text));
+
+/** How dark it is just above and below a line. Writing stands on clear paper; the grain of a table top does not. */
+function clutterAround(line: TextLine, { flat, width }: BlobMap): number {
+  const sides = [-1.25, 0.42].map((offset) => {
+    let [darkness, count] = [0, 0];
+    for (let x = line.left; x < line.right; x++, count++)
+      darkness += 255 - (flat[Math.round(line.baseline(x) + offset * line.rise) * width + x] ?? 0);
+    return darkness / count / 255;
+  });
+  return Math.min(...sides);
+}
+
+function verdictOn(read: ReadLine[], writing: ReadLine[]): Scan['verdict'] {
+  const sure = read.filter(isSure);
+  const words = [...new Set([...sure, ...writing])].flatMap((one) => one.words);
+  const sureLetters = lettersIn(sure.flatMap((one) => one.words));
+  if (sureLetters < 8 && lettersIn(words) < 40) return 'blank';
+  const shaky = shareOf(
+    words.filter((word) => word.text.length > 2),
+    (word) => word.confidence < 50,
+  );
+  return confidenceOf(words) >= SURE && shaky < 0.15 ? 'sure' : 'doubtful';
+}
+
+function isWorthKeeping({ words, confidence, line }: ReadLine, isWriting: boolean, verdict: Scan['verdict']): boolean {
+  const text = words.map((word) => word.text).join('');
+  if (!/[\p{L}\d]/u.test(text)) return false;
+  if (text.length <= 2) return confidence >= 80 && !/^[lI|ijoO]+$/.test(text) && line.letters.length <= text.length;
+  return confidence >= (isWriting ? (verdict === 'doubtful' ? 0 : 40) : 62);
+}
+
+function runsOf(read: ReadLine[]): Run[] {
+  const usual = median(
+    read.flatMap(({ words }) => words.filter((word) => word.text.length > 3).map((word) => word.stroke)),
+  );
+  const isHeavy = (word: SeenWord | undefined, by: number) => word !== undefined && word.stroke > usual * by;
+  return read.flatMap(({ line, words }) => {
+    const isScrap = (word: SeenWord, index: number) =>
+      (index === 0 || index === words.length - 1) &&
+      (/^[|_~\\]+$/.test(word.text) || (word.confidence < 50 && !/[\p{L}\d]/u.test(word.text)));
+    const isAllHeavy = median(words.map((word) => word.stroke)) > usual * 1.22;
+    const kept = words.flatMap((word, index) => {
+      const { confidence, stroke: _, ...plain } = word;
+      const bold =
+        isAllHeavy ||
+        (isHeavy(word, 1.25) &&
+          (word.text.length > 3 || isHeavy(words[index - 1], 1.25) || isHeavy(words[index + 1], 1.25)));
+      return isScrap(word, index)
+        ? []
+        : { ...plain, bold, unsure: confidence < 60, text: word.text === '|' ? 'I' : word.text };
+    });
+    const [first] = kept;
+    if (!first) return [];
+    const bullet = line.bullet
+      ? [{ ...first, text: '•', left: line.bullet.left, right: line.bullet.right, bold: false }]
+      : [];
+    return runOf([...bullet, ...kept]);
+  });
+}
+
+/** The sizeable ink that is not text. */
+function drawingsOf({ blobs }: BlobMap, read: ReadLine[]): Drawing[] {
+  const rise = median(read.map(({ line }) => line.rise));
+  const isText = (blob: Rect) => read.some(({ line }) => shareInside(blob, line) > 0.8);
+  return blobs
+    .filter((blob) => Math.max(widthOf(blob), heightOf(blob)) > rise * 1.2 && !isText(blob))
+    .sort((a, b) => areaOf(b) - areaOf(a))
+    .slice(0, 1000)
+    .map(({ left, top, right, bottom }) => ({
+      left,
+      top,
+      right,
+      bottom,
+      kind: Math.min(right - left, bottom - top) < rise * 0.5 ? 'rule' : 'shape',
+    }));
+}

@@ -1,0 +1,173 @@
+import { mean } from '@pilfer/shared/basics';
+import { boundsOf, centreX, centreY, gapY, heightOf, widthOf, type Rect } from '../geometry';
+import { median, quantile } from '../statistics';
+import { fitBaseline, type Baseline } from './baseline';
+import { fillOf, type Blob, type BlobMap } from './blobs';
+
+/** Letters in a row. `rise` is the height of the tall ones above the baseline. */
+export type TextLine = Rect & { letters: Blob[]; baseline: Baseline; rise: number; bullet?: Blob };
+
+/** A line being followed from left to right: where it has got to, and where it is heading. */
+type Track = { letters: Blob[]; right: number; x: number; y: number; slope: number; height: number; tall: number };
+
+const SMALLEST_LETTER = 6;
+
+export function findTextLines(map: BlobMap): TextLine[] {
+  const tallest = Math.max(map.width, map.height) / 9;
+  const marks = map.blobs.filter(
+    (blob) => !blob.isRule && blob.area >= 4 && heightOf(blob) < tallest && fillOf(blob) > 0.1,
+  );
+  const lines = follow(marks.sort((a, b) => a.left - b.left)).flatMap(({ letters }) => lineOf(letters) ?? []);
+  const kept = withoutStrays(joinPieces(lines));
+  const used = new Set(kept.flatMap((line) => (line.letters.length > 1 ? line.letters : [])));
+  const loose = marks.filter((mark) => !used.has(mark) && fillOf(mark) > 0.6);
+  const listed = kept.map((line) => withBullet(line, loose));
+  const bullets = new Set(listed.map((line) => line.bullet));
+  return listed.filter((line) => line.letters.length > 1 || !bullets.has(line.letters[0]));
+}
+
+function follow(marks: Blob[]): Track[] {
+  const tracks: Track[] = [];
+  let open: Track[] = [];
+  marks.forEach((mark, index) => {
+    if (index % 50 === 0) open = open.filter((track) => mark.left - track.right < track.tall * 3);
+    const height = heightOf(mark);
+    let best: Track | undefined;
+    let least = Infinity;
+
+    for (const track of open) {
+      const off = Math.abs(centreY(mark) - track.y - track.slope * (centreX(mark) - track.x));
+      if (off > track.tall + height) continue;
+      const scale = Math.max(track.height, Math.min(height, track.tall * 1.5));
+      const gap = (mark.left - track.right) / Math.max(track.tall, scale, track.height * 1.35);
+      if (gap > (track.letters.length < 3 ? 1.5 : 1.25)) continue;
+      if (height < track.height * 0.55) {
+        if (off > track.height * 1.1 || track.letters.length < 2) continue;
+
+        // Stops, commas and dashes bridge a gap without steering the line.
+        if (mark.right - (track.letters.at(-1)?.right ?? 0) < track.tall * 2 && gap < 0.7)
+          track.right = Math.max(track.right, mark.right);
+      } else if (height < Math.max(track.height * 2.3, track.tall * 1.5) && off < scale * 0.62) {
+        const cost =
+          off / scale +
+          Math.abs(Math.log(height / track.height)) * 0.3 +
+          Math.max(0, gap) * 0.3 +
+          (track.letters.length < 3 ? 0.25 : 0);
+        if (cost < least) [best, least] = [track, cost];
+      }
+    }
+    if (best) return extend(best, mark);
+    if (height < SMALLEST_LETTER) return;
+    const track = {
+      letters: [mark],
+      right: mark.right,
+      x: centreX(mark),
+      y: centreY(mark),
+      slope: 0,
+      height,
+      tall: height,
+    };
+    tracks.push(track);
+    open.push(track);
+  });
+  return tracks;
+}
+
+function extend(track: Track, letter: Blob): void {
+  track.letters.push(letter);
+  const recent = track.letters.slice(-10);
+  const near = recent.slice(-3);
+  const far = recent.slice(-7, -3);
+  track.right = Math.max(track.right, letter.right);
+  track.height = median(recent.map(heightOf));
+  track.tall = quantile(recent.map(heightOf), 0.8);
+  track.x = mean(near.map(centreX));
+  track.y = mean(near.map(centreY));
+  const from = far.length ? far : near.slice(0, 1);
+  const run = track.x - mean(from.map(centreX));
+  track.slope = (track.y - mean(from.map(centreY))) / (run + track.height * 0.7);
+}
+
+function lineOf(letters: Blob[]): TextLine | null {
+  const height = median(letters.map(heightOf));
+  const baseline = fitBaseline(letters, height);
+  const rise = quantile(
+    letters.map((letter) => baseline(centreX(letter)) - letter.top),
+    0.88,
+  );
+  return rise >= SMALLEST_LETTER ? { ...boundsOf(letters), letters, baseline, rise } : null;
+}
+
+/** Joins a line that was lost and picked up again, as happens where it bends or where letters are broken. */
+function joinPieces(pieces: TextLine[]): TextLine[] {
+  const lines: TextLine[] = [];
+  for (const piece of pieces) {
+    const at = lines.findLastIndex((line) => {
+      const rise = Math.max(line.rise, piece.rise);
+      if (piece.left - line.right > rise * 0.9 || piece.right < line.right || gapY(line, piece) > 0) return false;
+      if (Math.min(line.rise, piece.rise) < rise * 0.58 || line.letters.length + piece.letters.length < 4) return false;
+      const x = Math.min(line.right, piece.left + rise / 2);
+      const slope = Math.abs(line.baseline(x) - line.baseline(x - rise)) / rise;
+      const foot = piece.letters.length < 4 ? (piece.letters[0]?.bottom ?? 0) : piece.baseline(piece.left + rise / 2);
+      return Math.abs(line.baseline(piece.left + rise / 2) - foot) < rise * (0.45 + slope / 2);
+    });
+    const joined = at >= 0 && lineOf([...(lines[at]?.letters ?? []), ...piece.letters].sort((a, b) => a.left - b.left));
+    if (joined) lines[at] = joined;
+    else lines.push(piece);
+  }
+  return lines;
+}
+
+/** Drops accents, quotes and broken pieces of letters that have made a line of their own inside another. */
+function withoutStrays(lines: TextLine[]): TextLine[] {
+  const hosts = lines.filter((line) => line.letters.length > 2);
+  return lines.filter((line) => {
+    const [x, y] = [centreX(line), centreY(line)];
+    return !hosts.some((host) => {
+      const margin = line.rise < host.rise * 0.6 ? host.rise * 0.5 : 0;
+      if (
+        line.letters.length > 3 &&
+        line.rise < host.rise * 0.5 &&
+        widthOf(line) < line.letters.length * line.rise * 1.5
+      )
+        return false;
+      if (
+        host.letters.length <= line.letters.length ||
+        line.left < host.left - margin - 2 ||
+        line.right > host.right + margin + 2
+      )
+        return false;
+      const above = (host.baseline(x) - y) / host.rise;
+      return above > -0.3 && above < 1.3 && line.rise < host.rise * 2.5;
+    });
+  });
+}
+
+/** A recogniser reads a bullet as any of a dozen signs, so bullets are told by their shape and place. */
+function withBullet(line: TextLine, loose: Blob[]): TextLine {
+  const marks = (mark: Blob, text: Rect) => {
+    const [width, height] = [widthOf(mark) / line.rise, heightOf(mark) / line.rise];
+    const gap = (text.left - mark.right) / line.rise;
+    if (gap < 0.3 || gap > 3.5) return false;
+    const above = (line.baseline(text.left) - centreY(mark)) / line.rise;
+    const isDot = fillOf(mark) > 0.68 && height > 0.2 && height < 0.75 && Math.abs(width / height - 1) < 0.3;
+    const isDash = fillOf(mark) > 0.6 && height < 0.2 && width > 0.3 && width < 0.95 && gap < 2.5;
+    return (isDot || isDash) && above > 0.2 && above < 0.75;
+  };
+  const [first, second] = line.letters;
+  if (!first || !second) return line;
+  if (marks(first, second)) return { ...(lineOf(line.letters.slice(1)) ?? line), bullet: first };
+  return { ...line, bullet: loose.find((mark) => marks(mark, line)) };
+}
+
+/** The slope of the page's long lines, in degrees clockwise. */
+export function skewOf(lines: TextLine[]): number {
+  const long = lines
+    .filter((line) => line.letters.length >= 5)
+    .sort((a, b) => b.letters.length - a.letters.length)
+    .slice(0, 25);
+  const angles = long.map(
+    (line) => (Math.atan2(line.baseline(line.right) - line.baseline(line.left), widthOf(line)) * 180) / Math.PI,
+  );
+  return angles.length >= 3 ? median(angles) : 0;
+}
