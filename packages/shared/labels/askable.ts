@@ -6,8 +6,12 @@ const CREDIT =
   /^(source|credit|photo|image|copyright|adapted|key|legend|note|table)\b|©|https?:|www\.|\.(com|org|edu)\b|\bet al\b|not to scale/i;
 const PANEL = /^\([a-z]\)/i;
 
+/** The name alone. In "Lysosome: digests waste" the mask covers all of it, and the name is asked. */
 export const tidyLabel = (text: string): string =>
-  text.replace(/\s+/g, ' ').replace(/^[\s•*_|—–-]+|[\s*_|:;,.—–-]+$/g, '');
+  text
+    .replace(/\s+/g, ' ')
+    .replace(/(?<=\p{L}{3}): \p{Ll}.*/u, '')
+    .replace(/^[\s•*_|—–-]+|[\s*_|:;,.—–-]+$/g, '');
 
 /** Whether a student could be expected to know where this label goes. */
 export function isAskable(label: string): boolean {

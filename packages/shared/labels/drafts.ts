@@ -48,7 +48,7 @@ const mentions = (text: string, label: string) => ` ${titleKey(text)} `.includes
 
 /** The reader writes a figure's labels on its page one after another, so the quote is the stretch that holds those asked. */
 function quoteFor(labels: string[], page: NotePage | undefined): string {
-  const lines = page?.text.split('\n') ?? [];
+  const lines = page?.text.split('\n').filter((line) => line !== '```') ?? [];
   const places = labels.map((label) => lines.findLastIndex((line) => tidyLabel(line) === label));
   const stretch = lines
     .slice(Math.min(...places), Math.max(...places) + 1)

@@ -1,14 +1,16 @@
 import type { Figure, NotePage } from '../schemas';
-import { CAPTION } from './askable';
+import { CAPTION, VIEW } from './askable';
 
 const plain = (line: string) => line.replace(/^#+ |\*\*/g, '').trim();
 
 function headingsOf(page: NotePage) {
-  return [...page.text.matchAll(/^(#+) (.+)$/gm)].map(([line, marks = '']) => ({
-    page: page.number,
-    level: marks.length,
-    title: plain(line),
-  }));
+  return [...page.text.matchAll(/^(#+) (.+)$/gm)]
+    .map(([line, marks = '']) => ({
+      page: page.number,
+      level: marks.length,
+      title: plain(line),
+    }))
+    .filter(({ title }) => !VIEW.test(title));
 }
 
 /** What a figure shows, from its caption or its page's heading, and the heading above that. */

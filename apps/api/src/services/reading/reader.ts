@@ -113,6 +113,12 @@ async function readPhotos(files: InputFile[], job: Job): Promise<Parts> {
   return { pages: await job.text.run('compose', sheets, job.signal), scans, figures: [] };
 }
 
+/** A picture that cannot be read is no reason to refuse the text around it. */
+function withoutFigure(error: unknown): FoundFigure[] {
+  if (error instanceof RefusedFile) return [];
+  throw error;
+}
+
 async function readPdf(bytes: Uint8Array, job: Job): Promise<Parts> {
   const { text, pixels, signal } = job;
   const first = await text.run('pdfText', { bytes }, signal);
@@ -122,7 +128,11 @@ async function readPdf(bytes: Uint8Array, job: Job): Promise<Parts> {
       first.pageCount,
       job,
     ),
-    Promise.all(first.figures.map((figure) => pixels.run('pdfFigure', { bytes, ...figure }, signal))),
+    Promise.all(
+      first.figures.map((figure) =>
+        (figure.labels ? text : pixels).run('pdfFigure', { bytes, ...figure }, signal).catch(withoutFigure),
+      ),
+    ),
   ]);
   const scanned = scans
     .map((scan) => scan.sheet)

@@ -29,6 +29,8 @@ export type Sheet = {
   rules: Rect[];
   /** The words of the page's diagrams, which are no part of its prose. */
   labels: string[];
+  /** The diagrams' whole sentences. */
+  callouts?: string[];
   /** Sizes that were measured from pixels vary from line to line. */
   measured: boolean;
   needsReview: boolean;

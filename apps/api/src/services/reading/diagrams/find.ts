@@ -16,6 +16,7 @@ import {
 import { titleRuns } from '../layout/slides';
 import type { Drawing } from '../pdf/drawings';
 import { bodySize, isSlide, type Sheet } from '../sheet';
+import { shareOf } from '../statistics';
 import { notesOf, type Note } from './labels';
 
 export type Label = Rect & { text: string };
@@ -24,7 +25,7 @@ type Cluster = Rect & { drawings: Drawing[] };
 
 const LEAST_LABELS = 3;
 const CAPTION = /^(fig(ure|ura)?|table|abb(ildung)?)\.? ?\d/i;
-const isWorded = (note: Note) => /\p{L}{3}|\p{Lo}{2}/u.test(note.text);
+const isWorded = (note: Note) => /\p{L}{3}|\p{Lo}{2}/u.test(note.text) && !note.text.endsWith(':');
 const isNumber = (note: Note) => /^[-−\d.,% ]+$/.test(note.text);
 const lengthOf = (notes: Note[]) => sum(notes.map((note) => note.text.length));
 
@@ -32,7 +33,7 @@ const lengthOf = (notes: Note[]) => sum(notes.map((note) => note.text.length));
 export function separateDiagrams(sheet: Sheet, drawings: Drawing[]): { sheet: Sheet; diagrams: Diagram[] } {
   const em = bodySize(sheet.runs);
   const isDrawn = ({ kind, ...rect }: Drawing) =>
-    (kind === 'shape' || kind === 'image') && Math.max(widthOf(rect), heightOf(rect)) > em * 0.4;
+    (kind === 'shape' || kind === 'image') && Math.max(widthOf(rect), heightOf(rect)) > em * 0.3;
   if (!drawings.some(isDrawn)) return { sheet, diagrams: [] };
   const title = (isSlide(sheet) || sheet.measured ? titleRuns(sheet) : []).filter(
     (run) => !sheet.measured || run.size > em * 1.25,
@@ -69,7 +70,11 @@ export function separateDiagrams(sheet: Sheet, drawings: Drawing[]): { sheet: Sh
     ]
       .join(' ')
       .toLowerCase();
-    const isClear = (note: Note) => note.runs.every((run) => run.words.every((word) => !word.unsure));
+    // Among labels with capitals, one that was read without has probably lost its start.
+    const hasCapitals = sheet.measured && shareOf(near.filter(isWorded), (note) => /^\p{Lu}/u.test(note.text)) > 0.75;
+    const isClear = (note: Note) =>
+      note.runs.every((run) => run.words.every((word) => !word.unsure)) &&
+      !(hasCapitals && /^\p{Ll}+\b/u.test(note.text));
     const labels = near.filter((note) => isWorded(note) && isClear(note) && !inView.includes(note.text.toLowerCase()));
     if (!isChart && labels.length >= 2 && near.filter(isWorded).length >= LEAST_LABELS)
       diagrams.push({
@@ -79,10 +84,13 @@ export function separateDiagrams(sheet: Sheet, drawings: Drawing[]): { sheet: Sh
   }
 
   // A whole sentence in a diagram is worth a question of another kind, so it stays in the prose.
-  const lifted = taken.filter((note) => note.text.split(' ').length < 8);
-  const gone = new Set(lifted.flatMap((note) => note.runs));
-  const labels = lifted.filter(isWorded).map((note) => note.text);
-  return { sheet: { ...sheet, runs: sheet.runs.filter((run) => !gone.has(run)), labels }, diagrams };
+  const isSentence = (note: Note) => note.text.split(' ').length >= (note.text.includes(': ') ? 3 : 8);
+  const gone = new Set(taken.flatMap((note) => note.runs));
+  const lifted = taken.filter((note) => /\p{L}{2}/u.test(note.text));
+  const runs = sheet.runs.filter((run) => !gone.has(run));
+  const textsOf = (some: Note[]) => some.map((note) => note.text);
+  const callouts = textsOf(lifted.filter(isSentence));
+  return { sheet: { ...sheet, runs, callouts, labels: textsOf(lifted.filter((note) => !isSentence(note))) }, diagrams };
 }
 
 /** A table has only level and upright lines, and a row of cards has nothing drawn between or beside its words. */

@@ -9,6 +9,8 @@ export type Note = Rect & { runs: Run[]; text: string; isLabel: boolean };
 
 const MOST_LINES = 4;
 const MOST_WORDS = 12;
+/** A name and what the part does: "Lysosome: digests waste". */
+const EXPLAINED = /^[^:.]{3,30}: \p{Ll}/u;
 const CARRIES_ON = /([-,/&]|\b(of|and|the|to|in|for|from|with))$/;
 
 export function notesOf(runs: Run[]): Note[] {
@@ -45,17 +47,20 @@ export function notesOf(runs: Run[]): Note[] {
   }
   const join = joinerFor('');
   return groups.map((lines) => {
-    const text = plainText(lines, join);
+    const text = plainText(lines, join).replace(/^[\s\\/|—–»«>_~‘-]+(?=\p{L})/u, '');
+    const allowance = EXPLAINED.test(text) ? 1.6 : 1;
     const isShort =
-      lines.length <= MOST_LINES &&
-      text.split(' ').length <= MOST_WORDS &&
-      text.length < 90 &&
+      lines.length <= MOST_LINES * allowance &&
+      text.split(' ').length <= MOST_WORDS * allowance &&
+      text.length < 90 * allowance &&
       lines.every((line) => line.words.length <= 7);
     return {
       ...boundsOf(lines),
       runs: lines,
       text,
-      isLabel: isShort && !lines.some((line) => markerOf(line.text)?.certain && /\p{L}{3}/u.test(line.text)),
+      isLabel:
+        isShort &&
+        !lines.some((line) => markerOf(line.text)?.certain && line.words.length > 1 && /\p{L}{3}/u.test(line.text)),
     };
   });
 }

@@ -79,3 +79,18 @@ export function runsDownwards({ blobs }: BlobMap): boolean {
   });
   return votes > 0;
 }
+
+/** Cuts letters that blur has run together into pieces of a letter's width, each with its own top and foot. */
+export function slicesOf(blob: Blob, { ids, width }: BlobMap): Blob[] {
+  const count = Math.round(widthOf(blob) / (heightOf(blob) * 0.7));
+  if (count < 2 || widthOf(blob) < heightOf(blob) * 1.25 || heightOf(blob) < 10) return [blob];
+  return Array.from({ length: count }, (_, index) => {
+    const left = blob.left + Math.floor((widthOf(blob) * index) / count);
+    const right = blob.left + Math.floor((widthOf(blob) * (index + 1)) / count);
+    const isInked = (y: number) => ids.subarray(y * width + left, y * width + right).includes(blob.id);
+    let { top, bottom } = blob;
+    while (top < bottom - 1 && !isInked(top)) top++;
+    while (bottom > top + 1 && !isInked(bottom - 1)) bottom--;
+    return { ...blob, left, right, top, bottom, area: blob.area / count };
+  });
+}

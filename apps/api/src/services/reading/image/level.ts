@@ -1,34 +1,81 @@
-import { centreX, centreY, widthOf } from '../geometry';
+import { centreX } from '../geometry';
 import { runOf, type Run } from '../sheet';
+import { median } from '../statistics';
 import type { TextLine } from './text-lines';
 
+const GRID = 24;
+
 /**
- * Moves each run to the height that it would have on a flat page, by following the nearest long line to the page's
- * middle. The pieces of one bent line then share a baseline, and a short last line keeps its distance.
+ * Moves each run to where it would stand on a flat page seen square on. The pieces of one bent line then share a
+ * baseline, and the gutter between columns is upright.
  */
 export function levelled(runs: Run[], lines: TextLine[], width: number): Run[] {
-  const middle = width / 2;
-  const guides = lines.filter(
-    (line) => line.letters.length >= 12 && widthOf(line) > width / 4 && line.left < middle && line.right > middle,
-  );
+  const shiftAt = leanOf(lines, width);
+  const cell = width / GRID;
+  const slopeAt = slopesOf(lines, cell);
   return runs.map((run) => {
-    const x = centreX(run);
-    const [guide] = guides
-      .filter(
-        (line) =>
-          line.left - run.size * 2 < x &&
-          line.right + run.size * 2 > x &&
-          Math.abs(centreY(line) - run.baseline) < run.size * 6,
-      )
-      .sort((a, b) => Math.abs(a.baseline(x) - run.baseline) - Math.abs(b.baseline(x) - run.baseline));
-    const baseline = run.baseline + (guide ? guide.baseline(middle) - guide.baseline(x) : 0);
+    const step = (width / 2 - centreX(run)) / GRID;
+    let baseline = run.baseline;
+    for (let taken = 0.5; taken < GRID; taken++) baseline += slopeAt(centreX(run) + step * taken, baseline) * step;
+    const [top, bottom] = [baseline - run.size * 0.75, baseline + run.size * 0.15];
+    const moved = (x: number) => x - shiftAt(x, baseline);
     return runOf(
-      run.words.map((word) => ({
-        ...word,
-        baseline,
-        top: baseline - word.size * 0.75,
-        bottom: baseline + word.size * 0.15,
-      })),
+      run.words.map((word) => ({ ...word, left: moved(word.left), right: moved(word.right), baseline, top, bottom })),
     );
   });
+}
+
+/** The slope of the text at any point, from the long lines around it. */
+function slopesOf(lines: TextLine[], cell: number): (x: number, y: number) => number {
+  const samples = lines
+    .filter((line) => line.letters.length >= 15)
+    .flatMap(({ left, right, baseline }) =>
+      Array.from({ length: Math.floor((right - left) / cell) }, (_, index) => {
+        const x = left + index * cell;
+        return { x: x / cell + 0.5, y: baseline(x) / cell, slope: (baseline(x + cell) - baseline(x)) / cell };
+      }),
+    );
+  const known = new Map<number, number>();
+  const atCorner = (column: number, row: number) => {
+    const key = row * GRID * 2 + column;
+    if (!known.has(key)) {
+      let [total, weights] = [0, 0.01];
+      for (const { x, y, slope } of samples) {
+        const weight = Math.exp(-((x - column) ** 2) / 2 - (y - row) ** 2 / 4);
+        total += slope * weight;
+        weights += weight;
+      }
+      known.set(key, total / weights);
+    }
+    return known.get(key) ?? 0;
+  };
+  return (x, y) => {
+    const [column, row] = [Math.round(x / cell), Math.floor(y / cell)];
+    const down = y / cell - row;
+    return atCorner(column, row) * (1 - down) + atCorner(column, row + 1) * down;
+  };
+}
+
+/** How far perspective has pushed each point sideways, judged by the left edges of the columns. */
+function leanOf(lines: TextLine[], width: number): (x: number, y: number) => number {
+  const starts = lines
+    .filter((line) => line.letters.length >= 12)
+    .map((line) => ({ x: line.left, y: line.baseline(line.left), rise: line.rise }));
+  const slopes = starts.flatMap((from) =>
+    starts
+      .filter(
+        (to) =>
+          to.y - from.y > from.rise * 8 &&
+          to.y - from.y < from.rise * 30 &&
+          Math.abs(to.x - from.x) < (to.y - from.y) * 0.15,
+      )
+      .map((to) => ({ x: from.x, slope: (to.x - from.x) / (to.y - from.y) })),
+  );
+  const [first, second] = [slopes.filter(({ x }) => x < width * 0.38), slopes.filter(({ x }) => x >= width * 0.38)]
+    .filter((edge) => edge.length >= 20)
+    .map((edge) => ({ x: median(edge.map(({ x }) => x)), slope: median(edge.map(({ slope }) => slope)) }));
+  const middle = median(starts.map(({ y }) => y));
+  const change =
+    first && second && second.x - first.x > width / 5 ? (second.slope - first.slope) / (second.x - first.x) : 0;
+  return (x, y) => (first ? (first.slope + change * (x - first.x)) * (y - middle) : 0);
 }

@@ -2,11 +2,11 @@ import { areaOf, heightOf, shareInside, widthOf, type Rect } from '../geometry';
 import type { Drawing } from '../pdf/drawings';
 import type { Raster } from '../pdf/render';
 import { runOf, type Run } from '../sheet';
-import { median, shareOf } from '../statistics';
+import { median } from '../statistics';
 import type { BlobMap } from './blobs';
 import { lightShare, negative } from './ink';
 import { languageOf, type Language } from './language';
-import { confidenceOf, lettersIn, readLine, type ReadLine, type SeenWord } from './read-line';
+import { confidenceOf, lettersIn, readLine, withoutAttachments, type ReadLine, type SeenWord } from './read-line';
 import { findTextLines, type TextLine } from './text-lines';
 import { mapOf, surveyUpright } from './upright';
 
@@ -21,16 +21,24 @@ export type Scan = {
   verdict: 'sure' | 'doubtful' | 'blank';
 };
 
+/** A `page` may be any way up and is read whatever it takes. A `picture` or `figure` is given up if it starts badly. */
+export type Expected = 'page' | 'picture' | 'figure';
+
+const PROMISING = 60;
 const MOST_LINES = 500;
 const SURE = 78;
 
-export async function scanImage(source: Raster, mayBeTurned: boolean): Promise<Scan> {
+export async function scanImage(source: Raster, expected: Expected): Promise<Scan> {
   const light = lightShare(source);
   const inverted = (grey: Raster) => ({ ...grey, data: negative(grey.data) });
-  const { angle, grey, map, lines, sample } = await surveyUpright(
+  const { angle, grey, map, lines, sample, score } = await surveyUpright(
     light > 0.55 ? inverted(source) : source,
-    mayBeTurned,
+    expected === 'page',
   );
+  const { width, height } = map;
+  const isProse = lines.filter((line) => line.letters.length > 40).length > 3;
+  if (expected !== 'page' && (score < PROMISING || (expected === 'figure' && isProse)))
+    return { angle, width, height, runs: [], lines: [], drawings: [], verdict: 'blank' };
   const language = languageOf(sample.flatMap(({ words }) => words.map((word) => word.text)));
   let read = await readAll(lines, map, language, language === 'eng' ? sample : []);
 
@@ -57,7 +65,6 @@ export async function scanImage(source: Raster, mayBeTurned: boolean): Promise<S
   );
   const verdict = verdictOn(read, writing);
   const kept = verdict === 'blank' ? [] : read.filter((one) => isWorthKeeping(one, writing.includes(one), verdict));
-  const { width, height } = map;
   return {
     angle,
     width,
@@ -79,8 +86,10 @@ async function readAll(
     .filter((line) => line.letters.length > 5 || clutterAround(line, map) < 0.1)
     .sort((a, b) => widthOf(b) / b.rise - widthOf(a) / a.rise);
   const read: ReadLine[] = [];
-  for (const line of likely.slice(0, MOST_LINES))
-    read.push(known.find((one) => one.line === line) ?? (await readLine(line, map, language)));
+  for (const line of likely.slice(0, MOST_LINES)) {
+    const whole = known.find((one) => one.line === line) ?? (await readLine(line, map, language));
+    read.push(await withoutAttachments(whole, map, language));
+  }
   return read;
 }
 
@@ -103,39 +112,39 @@ function verdictOn(read: ReadLine[], writing: ReadLine[]): Scan['verdict'] {
   const words = [...new Set([...sure, ...writing])].flatMap((one) => one.words);
   const sureLetters = lettersIn(sure.flatMap((one) => one.words));
   if (sureLetters < 8 && lettersIn(words) < 40) return 'blank';
-  const shaky = shareOf(
-    words.filter((word) => word.text.length > 2),
-    (word) => word.confidence < 50,
-  );
-  return confidenceOf(words) >= SURE && shaky < 0.15 ? 'sure' : 'doubtful';
+  // A picture's own strokes yield a few shaky words on any page.
+  const shaky = lettersIn(words.filter((word) => word.confidence < 60));
+  const isClear = shaky < lettersIn(words) * 0.12 || (shaky < 30 && shaky < sureLetters * 0.4);
+  return isClear && confidenceOf(words) >= 70 ? 'sure' : 'doubtful';
 }
 
 function isWorthKeeping({ words, confidence, line }: ReadLine, isWriting: boolean, verdict: Scan['verdict']): boolean {
   const text = words.map((word) => word.text).join('');
   if (!/[\p{L}\d]/u.test(text)) return false;
   if (text.length <= 2) return confidence >= 80 && !/^[lI|ijoO]+$/.test(text) && line.letters.length <= text.length;
-  return confidence >= (isWriting ? (verdict === 'doubtful' ? 0 : 40) : 62);
+  return confidence >= (isWriting ? (verdict === 'doubtful' ? 0 : text.length > 12 ? 35 : 60) : 62);
 }
 
 function runsOf(read: ReadLine[]): Run[] {
-  const usual = median(
-    read.flatMap(({ words }) => words.filter((word) => word.text.length > 3).map((word) => word.stroke)),
-  );
-  const isHeavy = (word: SeenWord | undefined, by: number) => word !== undefined && word.stroke > usual * by;
+  const samples = read.flatMap(({ words }) => words.filter((word) => word.text.length > 3));
   return read.flatMap(({ line, words }) => {
-    const isScrap = (word: SeenWord, index: number) =>
-      (index === 0 || index === words.length - 1) &&
-      (/^[|_~\\]+$/.test(word.text) || (word.confidence < 50 && !/[\p{L}\d]/u.test(word.text)));
+    // Focus and light change across a photo, so a word is compared with those around it.
+    const around = samples.filter((word) => Math.abs(word.baseline - line.bottom) < line.rise * 12);
+    const usual = median((around.length > 15 ? around : samples).map((word) => word.stroke));
+    const isHeavy = (word: SeenWord | undefined, by: number) => word !== undefined && word.stroke > usual * by;
     const isAllHeavy = median(words.map((word) => word.stroke)) > usual * 1.22;
-    const kept = words.flatMap((word, index) => {
+    const kept = words.map((word, index) => {
       const { confidence, stroke: _, ...plain } = word;
       const bold =
         isAllHeavy ||
         (isHeavy(word, 1.25) &&
           (word.text.length > 3 || isHeavy(words[index - 1], 1.25) || isHeavy(words[index + 1], 1.25)));
-      return isScrap(word, index)
-        ? []
-        : { ...plain, bold, unsure: confidence < 60, text: word.text === '|' ? 'I' : word.text };
+      return {
+        ...plain,
+        bold,
+        unsure: confidence < (lettersIn(words) <= 3 ? 88 : 60),
+        text: word.text === '|' ? 'I' : word.text,
+      };
     });
     const [first] = kept;
     if (!first) return [];

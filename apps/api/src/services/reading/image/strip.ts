@@ -7,7 +7,7 @@ import type { TextLine } from './text-lines';
 export type Strip = Raster & { sourceX: number[] };
 
 /** In heights of a tall letter. */
-const [ABOVE, BELOW, BESIDE] = [1.3, 0.42, 0.75];
+const [ABOVE, BELOW, BESIDE] = [1.6, 0.65, 0.75];
 
 export function stripOf(line: TextLine, map: BlobMap): Strip {
   const scale = Math.min(34, Math.max(24, line.rise)) / line.rise;
@@ -85,7 +85,7 @@ function ownership(line: TextLine, { blobs }: BlobMap): (id: number) => boolean 
     const isAmong = blob.left >= line.left && blob.right <= line.right;
     const isWithin = blob.left > line.left - line.rise * BESIDE && blob.right < line.right + line.rise * BESIDE;
     const isSmall =
-      heightOf(blob) < line.rise * 0.7 && widthOf(blob) < line.rise * 1.7 && blob.top < baseline + line.rise * 0.15;
+      heightOf(blob) < line.rise * 0.7 && widthOf(blob) < line.rise * 1.7 && blob.top < baseline + line.rise * 0.32;
     const crosses =
       blob.top < baseline - line.rise * 0.35 &&
       blob.bottom > baseline - line.rise * 0.35 &&
@@ -96,9 +96,12 @@ function ownership(line: TextLine, { blobs }: BlobMap): (id: number) => boolean 
   };
 }
 
-/** The mean width of the strokes between two columns, as a share of the strip's height: their area over their outline. */
-export function strokeOf({ data, width, height }: Strip, from: number, to: number): number {
-  const ground = 215;
+/** The mean width of the strokes between two columns, in pixels of the page: their area over their outline. */
+export function strokeOf({ data, width, height, sourceX }: Strip, from: number, to: number): number {
+  let darkest = 255;
+  for (let at = (height >> 1) * width + from; at < (height >> 1) * width + to; at++)
+    darkest = Math.min(darkest, data[at] ?? 255);
+  const ground = 255 - (255 - darkest) * 0.25;
   let [area, outline] = [0, 0];
   for (let y = 1; y < height; y++) {
     for (let at = y * width + Math.max(1, from); at < y * width + Math.min(width, to); at++) {
@@ -109,5 +112,5 @@ export function strokeOf({ data, width, height }: Strip, from: number, to: numbe
       outline += Math.sqrt(across * across + down * down);
     }
   }
-  return (2 * area) / (outline || 1) / height;
+  return (((2 * area) / (outline || 1)) * ((sourceX.at(-1) ?? 0) - (sourceX[0] ?? 0))) / width;
 }

@@ -1,8 +1,8 @@
 import { mean } from '@pilfer/shared/basics';
-import { boundsOf, centreX, centreY, gapY, heightOf, widthOf, type Rect } from '../geometry';
-import { median, quantile } from '../statistics';
+import { boundsOf, centreX, centreY, gapX, gapY, heightOf, widthOf, type Rect } from '../geometry';
+import { median, quantile, splitWhere } from '../statistics';
 import { fitBaseline, type Baseline } from './baseline';
-import { fillOf, type Blob, type BlobMap } from './blobs';
+import { fillOf, slicesOf, type Blob, type BlobMap } from './blobs';
 
 /** Letters in a row. `rise` is the height of the tall ones above the baseline. */
 export type TextLine = Rect & { letters: Blob[]; baseline: Baseline; rise: number; bullet?: Blob };
@@ -15,15 +15,33 @@ const SMALLEST_LETTER = 6;
 export function findTextLines(map: BlobMap): TextLine[] {
   const tallest = Math.max(map.width, map.height) / 9;
   const marks = map.blobs.filter(
-    (blob) => !blob.isRule && blob.area >= 4 && heightOf(blob) < tallest && fillOf(blob) > 0.1,
+    (blob) => !blob.isRule && blob.area >= 4 && heightOf(blob) < tallest && !isStroke(blob),
   );
-  const lines = follow(marks.sort((a, b) => a.left - b.left)).flatMap(({ letters }) => lineOf(letters) ?? []);
-  const kept = withoutStrays(joinPieces(lines));
-  const used = new Set(kept.flatMap((line) => (line.letters.length > 1 ? line.letters : [])));
-  const loose = marks.filter((mark) => !used.has(mark) && fillOf(mark) > 0.6);
-  const listed = kept.map((line) => withBullet(line, loose));
+  const lines = follow(marks.flatMap((mark) => slicesOf(mark, map)).sort((a, b) => a.left - b.left))
+    .flatMap(({ letters }) => withoutDrawings(letters))
+    .flatMap((letters) => lineOf(letters) ?? [])
+    .sort((a, b) => a.left - b.left);
+  const kept = splitAtGutters(withoutStrays(joinPieces(lines)));
+  const used = new Set(kept.flatMap((line) => (line.letters.length > 1 ? line.letters.map(({ id }) => id) : [])));
+  const loose = marks.filter((mark) => !used.has(mark.id) && fillOf(mark) > 0.6);
+  const marked = kept.map((line) => withBullet(line, loose, kept));
+  // One dot by itself is more likely a speck, or the end of a leader line.
+  const isListed = ({ bullet, rise }: TextLine) =>
+    marked.some((other) => bullet && other.bullet && other.bullet !== bullet && gapX(other.bullet, bullet) < rise * 4);
+  const listed = marked.map((line) => (isListed(line) ? line : { ...line, bullet: undefined }));
   const bullets = new Set(listed.map((line) => line.bullet));
   return listed.filter((line) => line.letters.length > 1 || !bullets.has(line.letters[0]));
+}
+
+/** A slanting leader line or a curve fills less of its box than any letter or word. */
+const isStroke = (blob: Blob) => fillOf(blob) < (widthOf(blob) > heightOf(blob) * 2.2 ? 0.24 : 0.13);
+
+/** Cuts a track where it has wandered from a label into the picture beside it. */
+function withoutDrawings(letters: Blob[]): Blob[][] {
+  const height = median(letters.map(heightOf));
+  const fitting = letters.filter((letter) => heightOf(letter) < height * 2.3);
+  let right = 0;
+  return splitWhere(fitting, (letter, before) => letter.left - (right = Math.max(right, before.right)) > height * 3.2);
 }
 
 function follow(marks: Blob[]): Track[] {
@@ -88,7 +106,7 @@ function extend(track: Track, letter: Blob): void {
   track.slope = (track.y - mean(from.map(centreY))) / (run + track.height * 0.7);
 }
 
-function lineOf(letters: Blob[]): TextLine | null {
+export function lineOf(letters: Blob[]): TextLine | null {
   const height = median(letters.map(heightOf));
   const baseline = fitBaseline(letters, height);
   const rise = quantile(
@@ -106,6 +124,10 @@ function joinPieces(pieces: TextLine[]): TextLine[] {
       const rise = Math.max(line.rise, piece.rise);
       if (piece.left - line.right > rise * 0.9 || piece.right < line.right || gapY(line, piece) > 0) return false;
       if (Math.min(line.rise, piece.rise) < rise * 0.58 || line.letters.length + piece.letters.length < 4) return false;
+      if (line.letters.length < 3) {
+        const steepness = Math.abs(piece.baseline(piece.left) - piece.baseline(piece.left + rise)) / rise;
+        return Math.abs(piece.baseline(centreX(line)) - line.bottom) < rise * (0.45 + steepness / 2);
+      }
       const x = Math.min(line.right, piece.left + rise / 2);
       const slope = Math.abs(line.baseline(x) - line.baseline(x - rise)) / rise;
       const foot = piece.letters.length < 4 ? (piece.letters[0]?.bottom ?? 0) : piece.baseline(piece.left + rise / 2);
@@ -116,6 +138,23 @@ function joinPieces(pieces: TextLine[]): TextLine[] {
     else lines.push(piece);
   }
   return lines;
+}
+
+/** A gutter can be as narrow as a wide space. It shows in the lines above and below, which start where it ends. */
+function splitAtGutters(lines: TextLine[]): TextLine[] {
+  const starts = lines.filter((line) => line.letters.length > 5);
+  return lines.flatMap((line) => {
+    const near = starts.filter((other) => gapY(other, line) < line.rise * 12);
+    const parts = splitWhere(line.letters, (letter, before) => {
+      if (letter.left - before.right < line.rise * 0.85) return false;
+      const aligned = near.filter((other) => Math.abs(other.left - letter.left) < line.rise * 0.7);
+      return (
+        aligned.length >= 3 &&
+        aligned.length > near.filter((other) => other.left < before.left && other.right > letter.right).length
+      );
+    });
+    return parts.length > 1 ? parts.flatMap((letters) => lineOf(letters) ?? []) : line;
+  });
 }
 
 /** Drops accents, quotes and broken pieces of letters that have made a line of their own inside another. */
@@ -144,15 +183,21 @@ function withoutStrays(lines: TextLine[]): TextLine[] {
 }
 
 /** A recogniser reads a bullet as any of a dozen signs, so bullets are told by their shape and place. */
-function withBullet(line: TextLine, loose: Blob[]): TextLine {
+function withBullet(line: TextLine, loose: Blob[], lines: TextLine[]): TextLine {
   const marks = (mark: Blob, text: Rect) => {
     const [width, height] = [widthOf(mark) / line.rise, heightOf(mark) / line.rise];
     const gap = (text.left - mark.right) / line.rise;
     if (gap < 0.3 || gap > 3.5) return false;
     const above = (line.baseline(text.left) - centreY(mark)) / line.rise;
-    const isDot = fillOf(mark) > 0.68 && height > 0.2 && height < 0.75 && Math.abs(width / height - 1) < 0.3;
-    const isDash = fillOf(mark) > 0.6 && height < 0.2 && width > 0.3 && width < 0.95 && gap < 2.5;
-    return (isDot || isDash) && above > 0.2 && above < 0.75;
+    const isDot = fillOf(mark) > 0.62 && height > 0.2 && height < 0.75 && Math.abs(width / height - 1) < 0.35;
+    const isDash = fillOf(mark) > 0.6 && height < 0.18 && width > 0.3 && width < 0.95 && gap < 2.5;
+    const endsAnother = (other: TextLine) =>
+      other.letters.length > 2 &&
+      other.left < mark.left &&
+      other !== line &&
+      gapY(other, mark) < 0 &&
+      mark.left - other.right < line.rise * 1.2;
+    return (isDot || isDash) && above > 0.2 && above < 0.75 && !lines.some(endsAnother);
   };
   const [first, second] = line.letters;
   if (!first || !second) return line;

@@ -12,7 +12,8 @@ export function composePages(sheets: Sheet[]): NotePage[] {
   return pages
     .map(({ sheet, blocks }, index) => {
       const labels: Block[] = sheet.labels.length ? [{ kind: 'code', text: sheet.labels.join('\n') }] : [];
-      const text = markdownOf([...withoutRepeats({ sheet, blocks }, pages[index - 1]), ...labels]);
+      const callouts = (sheet.callouts ?? []).map((text): Block => ({ kind: 'item', text, marker: '- ', depth: 0 }));
+      const text = markdownOf([...withoutRepeats({ sheet, blocks }, pages[index - 1]), ...callouts, ...labels]);
       return { number: sheet.number, text, ...(sheet.needsReview && { needsReview: true }) };
     })
     .filter((page) => page.text || page.needsReview);

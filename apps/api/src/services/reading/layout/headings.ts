@@ -27,7 +27,14 @@ export function prominenceOf(
   const depth = (SECTION_NUMBER.exec(text)?.[1]?.split('.').length ?? 1) - 1;
   const isSentence = /\p{Ll}{2}\.$/u.test(text) && words > 4;
   if (isSlide(sheet))
-    return bold && !marker && words <= 8 && !isSentence && next && !next.lines.every(isBold) ? 0 : null;
+    return (bold || (next && lines[0].size > next.lines[0].size * 1.07 && size > 1.07)) &&
+      !marker &&
+      words <= 8 &&
+      !isSentence &&
+      next &&
+      !next.lines.every(isBold)
+      ? 0
+      : null;
   if (size >= (sheet.measured ? 1.3 : 1.14) && !isSentence && words <= 20)
     return sheet.measured ? (size > 1.6 ? 1.7 : 1.3) : Math.round(size * 20) / 20;
   if (size < 0.85 || words > 12 || isSentence || (marker && next?.marker?.markdown.match(/^\d/))) return null;

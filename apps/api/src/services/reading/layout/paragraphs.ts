@@ -10,6 +10,8 @@ export type Habits = { size: number; pitch: number; isTyped: boolean };
 export const SENTENCE_END = /[.!?:。！？：]["'”’)\]]*[⁰¹²³⁴⁵⁶⁷⁸⁹]*$/;
 export const STARTS_LOW = /^[("“‘]?\p{Ll}/u;
 const OPEN_END = /([,–—/&]|\p{L}-|\b(the|an?|of|and|or|to|in|by|for|with|that|which|is|are|from|as|at|on))$/u;
+/** Superscripts and subscripts push lines apart. */
+const SCRIPT = /[²³¹\u2070-\u208e^_]/;
 const ENTRY = /^\p{Lu}[^\s.,]*( [^\s.,]+){0,3}(:| [-–—=]) \S/u;
 
 export function pitchOf(columns: Run[][]): number {
@@ -76,7 +78,8 @@ export function paragraphsOf(lines: Run[], habits: Habits, { measured }: Sheet):
 function isSetApart({ line, above, first, em, runsOn, wasFull }: Step, habits: Habits, measured: boolean): boolean {
   if (Math.min(line.size, above.size) / em < (measured ? (runsOn ? 0.65 : 0.8) : 0.92)) return true;
   const slack = runsOn && wasFull && !line.words[0]?.bold ? 1.35 : measured ? 1.25 : 1.15;
-  if ((line.baseline - above.baseline) / em > habits.pitch * slack) return true;
+  const scriptRoom = wasFull && !SENTENCE_END.test(above.text) && SCRIPT.test(above.text + line.text) ? 0.45 : 0;
+  if ((line.baseline - above.baseline) / em > habits.pitch * slack + scriptRoom) return true;
   if (runsOn || isBold(above) === isBold(line)) return false;
   return isBold(above) ? isBold(first) : SENTENCE_END.test(above.text);
 }

@@ -19,7 +19,7 @@ export function titleRuns(sheet: Sheet): Run[] {
   const standsOut = (first: Run | undefined, ratio: number) => {
     if (!first || markerOf(first.text)?.markdown === '- ') return null;
     const block = blockFrom(first);
-    const rest = runs.filter((run) => !block.includes(run));
+    const rest = sheet.runs.filter((run) => !block.includes(run));
     const isShort = block.length <= 6 && block.flatMap((run) => run.words).length <= 20;
     return isShort && first.size >= bodySize(rest) * (isBold(first) ? ratio - 0.1 : ratio) ? block : null;
   };

@@ -1,6 +1,6 @@
 import { boundsOf, centreX, centreY, type Rect } from '../geometry';
 import type { Run } from '../sheet';
-import { shareOf, splitWhere } from '../statistics';
+import { median, shareOf, splitWhere } from '../statistics';
 import { coverOf, gapsOf, linesOf, overlaps, type Band, type Span } from './bands';
 import { isFormula } from './maths';
 import { markerOf } from './markers';
@@ -90,8 +90,16 @@ function isPlausible(table: Table, isGrid: boolean): boolean {
     const middles = filledCells.map((cell) => centreY(boundsOf(cell)));
     return Math.min(spreadOf(tops), spreadOf(middles)) < 0.25;
   };
+  const sizes = table
+    .slice(1)
+    .flat(2)
+    .map((line) => line.size);
+  const isOneSize = shareOf(sizes, (size) => Math.abs(size / median(sizes) - 1) < 0.3) > 0.8;
+  const isProse = filled.length > 12 && shareOf(texts, (text) => /^\p{Ll}.{28}/u.test(text)) > 0.6;
   return (
     !isListed &&
+    isOneSize &&
+    !isProse &&
     shareOf(table, isLevel) >= 0.75 &&
     filled.length >= cells.length * 0.7 &&
     fullRows >= (cells.length / table.length > 2 ? 2 : 3)

@@ -1,4 +1,4 @@
-import { centreY, heightOf, widthOf } from '../geometry';
+import { centreY, heightOf, isNear, widthOf } from '../geometry';
 import { markerOf } from '../layout/markers';
 import { runOf, type Run } from '../sheet';
 import { splitWhere } from '../statistics';
@@ -31,7 +31,16 @@ export function withDrawnBullets(runs: Run[], drawings: Drawing[]): Run[] {
           other.top < centreY(dot) &&
           other.bottom > centreY(dot),
       );
-    if (!first || !dot || isTaken || markerOf(run.text)) return run;
+    const isArrowhead =
+      dot &&
+      drawings.some(
+        (line) =>
+          isNear(line, dot, 1) &&
+          widthOf(line) > run.size &&
+          line.right < run.left + 1 &&
+          line.left < dot.left - run.size / 2,
+      );
+    if (!first || !dot || isTaken || isArrowhead || markerOf(run.text)) return run;
     return runOf([{ ...first, text: '•', left: dot.left, right: dot.right, bold: false }, ...run.words]);
   });
 }
