@@ -1,5 +1,6 @@
-import type { Event, Notification } from '@notifee/react-native';
+import type { Event } from '@notifee/react-native';
 import { NativeModules } from 'react-native';
+import { shieldModule } from '../../../modules/shield';
 import { type Notice, NOTICE_IDS, noticesDue } from './due';
 import type { Notices, NoticeTarget } from './types';
 
@@ -13,21 +14,30 @@ const listeners = new Set<(target: NoticeTarget) => void>();
 let unheard: NoticeTarget | null = null;
 let queue: Promise<unknown> = Promise.resolve();
 
-function opened(notification: Notification | undefined) {
-  const target = notification?.data?.target === 'session' ? 'session' : 'today';
+function opened(target: NoticeTarget) {
   unheard = listeners.size === 0 ? target : null;
   listeners.forEach((listener) => listener(target));
 }
 
 if (library) {
   const onEvent = async ({ type, detail }: Event) => {
-    if (type === library.EventType.PRESS) opened(detail.notification);
+    if (type === library.EventType.PRESS) opened(detail.notification?.data?.target === 'session' ? 'session' : 'today');
   };
   library.default.onForegroundEvent(onEvent);
   library.default.onBackgroundEvent(onEvent);
 }
 
-async function post({ default: notifee, AlarmType, AndroidImportance, TriggerType }: Notifee, notice: Notice) {
+// Android's Study button opens pilfer://session. An iOS shield can open no link, so it leaves a request instead.
+if (shieldModule?.platform === 'ios') {
+  const ios = shieldModule;
+  const lookForRequest = async () => {
+    if (await ios.takeStudyRequest().catch(() => false)) opened('session');
+  };
+  ios.addListener('onChange', lookForRequest);
+  void lookForRequest();
+}
+
+async function post({ default: notifee, AndroidImportance, TriggerType }: Notifee, notice: Notice) {
   const channelId = await notifee.createChannel(
     notice.quiet
       ? { id: 'relock', name: 'Daily lock', importance: AndroidImportance.LOW }
@@ -42,8 +52,8 @@ async function post({ default: notifee, AlarmType, AndroidImportance, TriggerTyp
       android: { channelId, smallIcon: 'pilfer_notice', pressAction: { id: 'default' } },
       ios: notice.quiet ? { interruptionLevel: 'passive' } : { sound: 'default' },
     },
-    // An inexact alarm, which needs no permission and still fires in Doze.
-    { type: TriggerType.TIMESTAMP, timestamp: notice.at, alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE } },
+    // No exact alarm, so Android may hold it back while the phone sleeps.
+    { type: TriggerType.TIMESTAMP, timestamp: notice.at },
   );
 }
 

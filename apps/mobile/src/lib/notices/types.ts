@@ -9,6 +9,6 @@ export type Notices = {
   askPermission(): Promise<boolean>;
   /** Replaces the pending notices with those that the plan calls for. */
   schedule(plan: LockPlan, now: number): Promise<void>;
-  /** Also reports the tap that launched the app. Returns the way to stop. */
+  /** Also reports the tap that launched the app, and the iOS shield's Study button. Returns the way to stop. */
   onOpen(listener: (target: NoticeTarget) => void): () => void;
 };

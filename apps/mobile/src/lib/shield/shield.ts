@@ -32,7 +32,8 @@ export function createShield(driver: Driver, clock: () => number = () => Date.no
     const details = stored ? health.details : { ...health.details, 'Stored plan': 'unreadable' };
     const status = { ...health, details, driver: driver.kind, plan, token };
     if (health.permission !== 'denied' || !plan.focus) return status;
-    await write(withoutFocus(plan), token);
+    // Revoking the permission cancels a block. If the write fails, the next look tries again.
+    await write(withoutFocus(plan), token).catch(() => undefined);
     return { ...status, plan: withoutFocus(plan) };
   }
 
