@@ -3,16 +3,15 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartFailure } from '../utils/problem';
-import { MIGRATIONS, refuseNewerData, type Database } from './database';
+import { MIGRATIONS, migrated, type Database } from './database';
 
-async function migrateAlone(pool: pg.Pool): Promise<void> {
+async function alone(pool: pg.Pool, setUp: () => Promise<void>): Promise<void> {
   const client = await pool.connect().catch((error: unknown) => {
     throw new StartFailure(`The database at DATABASE_URL could not be opened: ${String(error)}`);
   });
   try {
-    await client.query(`select pg_advisory_lock(hashtext('pilfer migrations'))`);
-    await refuseNewerData({ executeSql: (text, values) => client.query(text, values) });
-    await migrate(drizzle(client), MIGRATIONS);
+    await client.query(`select pg_advisory_lock(hashtext('pilfer set-up'))`);
+    await setUp();
   } finally {
     // Ending the connection frees the lock.
     client.release(true);
@@ -24,13 +23,11 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
   // A lost connection that nobody listens for ends the process, whether it was idle or in use.
   pool.on('connect', (client) => client.on('error', (error) => log.warn({ error }, 'A database connection was lost')));
   pool.on('error', () => {});
-  await migrateAlone(pool).catch(async (error: unknown) => {
-    await pool.end();
-    throw error;
-  });
-  return {
-    orm: drizzle(pool),
+  const orm = drizzle(pool);
+  const database: Database = {
+    orm,
     exclusive: false,
+    alone: (setUp) => alone(pool, setUp),
     // Given the pool, Drizzle never hands back a connection whose BEGIN failed.
     transaction: async (work) => {
       const client = await pool.connect();
@@ -41,4 +38,5 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     executeSql: (text, values) => pool.query(text, values),
     close: () => pool.end(),
   };
+  return migrated(database, () => migrate(orm, MIGRATIONS));
 }

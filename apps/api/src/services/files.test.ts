@@ -46,3 +46,11 @@ test.each(Object.keys(stores))('the %s store removes one material or one account
   expect(await held()).toEqual([null, null, null, 3]);
   await store.removeFolder(ben);
 });
+
+test.each(Object.keys(stores))('the %s store gives an empty file back empty', async (kind) => {
+  const store = await stores[kind]();
+  const account = crypto.randomUUID();
+  await store.put(fileKey(account, 0), new Uint8Array());
+  expect(await store.get(fileKey(account, 0))).toHaveLength(0);
+  await store.removeFolder(account);
+});

@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import { Disk } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
 
@@ -25,7 +26,8 @@ export const imageKey = (folder: string, name: string) => `${folder}/images/${na
 
 const storeOn = (disk: Disk): FileStore => ({
   put: (key, bytes) => disk.put(key, bytes),
-  get: (key) => disk.getBytes(key),
+  // For an empty file, `getBytes` returns 64 KB of whatever was in memory.
+  get: async (key) => buffer(await disk.getStream(key)),
   removeFolder: (folder) => disk.deleteAll(folder),
 });
 

@@ -32,7 +32,11 @@ export async function send(url: string, route: string, body?: unknown, token?: s
   return { status, headers, bytes, body: json, code: json?.error?.code as string | undefined };
 }
 
-export async function eventually<Value>(look: () => Value | Promise<Value>, what: string, seconds = 90) {
+export async function eventually<Value>(
+  look: () => Value | Promise<Value>,
+  what: string,
+  seconds = 90,
+): Promise<NonNullable<Value>> {
   const deadline = Date.now() + seconds * 1000;
   while (Date.now() < deadline) {
     const value = await look();
@@ -107,7 +111,7 @@ export class Student {
       await this.pull();
       const processing = this.latest('processing', id);
       return processing && test(processing) ? processing : undefined;
-    }, `material ${id}`) as Promise<Processing>;
+    }, `material ${id}`);
   }
 }
 

@@ -35,8 +35,12 @@ export class JobQueue extends EventEmitter<{ added: [QueueName]; dropped: [id: s
   }
 
   static async open(database: Database, policy: Policy): Promise<JobQueue> {
-    const boss = await new PgBoss({ db: database, supervise: false, schedule: false }).start();
-    for (const name of QUEUES) await boss.createQueue(name);
+    const boss = new PgBoss({ db: database, supervise: false, schedule: false });
+    // Two processes that make the queues at once deadlock.
+    await database.alone(async () => {
+      await boss.start();
+      for (const name of QUEUES) await boss.createQueue(name);
+    });
     if (database.exclusive) {
       await database.orm.update(jobTable).set({ state: 'retry' }).where(eq(jobTable.state, 'active'));
     }
