@@ -34,8 +34,15 @@ export async function mailCode(backend: Backend, email: string): Promise<void> {
   if (stored.length === 0) {
     throw new Problem(429, 'too-many-codes', 'That is a lot of codes. Use the latest one, or ask again in an hour.');
   }
-  await mailer({ to: email, code, minutes: policy.codeMinutes }).catch((error: unknown) => {
+  await mailer({ to: email, code, minutes: policy.codeMinutes }).catch(async (error: unknown) => {
     log.error({ error }, 'A sign-in code could not be sent');
+    // A code that was neither sent nor guessed at is withdrawn, so an outage does not use up the hour's codes.
+    await database.orm
+      .update(emailCodes)
+      .set({ triesLeft: 0, sent: sql`${emailCodes.sent} - 1` })
+      .where(
+        and(eq(emailCodes.email, email), eq(emailCodes.hash, fresh.hash), eq(emailCodes.triesLeft, fresh.triesLeft)),
+      );
     throw new Problem(502, 'mail-failed', 'The e-mail could not be sent. Check the address and try again.');
   });
 }

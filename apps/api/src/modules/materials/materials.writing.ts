@@ -55,8 +55,11 @@ function endRun(claim: Claim, outcome: Pick<Processing, 'writing'>): Promise<voi
 }
 
 function giveUp({ log }: Backend, claim: Claim, error: unknown): Promise<void> {
-  if (error instanceof ModelFailure) log.warn({ fault: error.fault }, 'A run of the model failed');
-  const message = error instanceof ModelFailure ? error.message : 'The questions could not be written. Try again.';
+  if (!(error instanceof ModelFailure))
+    return endRun(claim, writingIs('failed', 'The questions could not be written. Try again.'));
+  const { fault, detail, message } = error;
+  // The detail of any other fault may quote the notes.
+  log.warn({ fault, ...(fault === 'misconfigured' && { detail }) }, 'A run of the model failed');
   return endRun(claim, writingIs('failed', message));
 }
 

@@ -2,7 +2,7 @@ import { and, eq, ne, sql } from 'drizzle-orm';
 import type PgBoss from 'pg-boss';
 import type { Backend } from '../../backend';
 import { withLedger, type Ledger } from '../ledger';
-import { AT_ONCE, jobTable, type JobData, type QueueName } from './job-table';
+import { jobTable, type JobData, type QueueName } from './job-table';
 import { jobsOf } from './queue';
 
 const PROGRESS_MS = 400;
@@ -83,8 +83,7 @@ export class Claim {
   async finish(work: Work): Promise<void> {
     await this.save(async (ledger) => {
       await ledger.orm.delete(jobTable).where(this.held);
-      const waiting = and(jobsOf(ledger.accountId, [this.queue]), eq(jobTable.state, 'created'));
-      await ledger.orm.update(jobTable).set({ startAfter: AT_ONCE }).where(waiting);
+      await this.backend.jobs.release(ledger, [this.queue]);
       await work(ledger);
     });
   }

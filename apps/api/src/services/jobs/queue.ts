@@ -76,6 +76,14 @@ export class JobQueue extends EventEmitter<{ added: [QueueName]; dropped: [id: s
       .delete(jobTable)
       .where(and(jobsOf(ledger.accountId, queues), ofMaterials))
       .returning({ id: jobTable.id });
+    if (dropped.length === 0) return;
+    await this.release(ledger, queues);
     ledger.afterCommit.push(() => dropped.forEach(({ id }) => this.emit('dropped', id)));
+  }
+
+  /** Ends the wait of the jobs that stepped back for another of the account's. */
+  async release({ orm, accountId }: Ledger, queues: QueueName[]): Promise<void> {
+    const waiting = and(jobsOf(accountId, queues), eq(jobTable.state, 'created'));
+    await orm.update(jobTable).set({ startAfter: AT_ONCE }).where(waiting);
   }
 }
