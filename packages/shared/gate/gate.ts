@@ -4,7 +4,7 @@ import { gatherEvidence, type Evidence } from './evidence';
 import { groundingFault } from './grounding';
 import { choiceOf, choicesOf } from './parts';
 import { clarityFault, leakFault, parallelFault } from './wording';
-import { fold } from './words';
+import { BLANK, fold } from './words';
 
 export type Verdict = { ok: true; draft: Draft } | { ok: false; reason: string };
 export type Gate = (candidate: unknown) => Verdict;
@@ -35,7 +35,10 @@ function faultOf(draft: Draft, evidence: Evidence): string | null {
 export function signaturesOf(draft: Draft): string[] {
   const choice = choiceOf(draft);
   const signatures = choice
-    ? [fold(choice.stem), `${fold(draft.source.quote)} = ${fold(choice.key)}`]
+    ? [
+        choice.stem.includes(BLANK) ? fold(choice.stem) : `${fold(choice.stem)} ? ${fold(choice.key)}`,
+        `${fold(draft.source.quote)} = ${fold(choice.key)}`,
+      ]
     : [(choicesOf(draft)[0] ?? []).map(fold).sort().join('|')];
   return signatures.map((signature) => `${draft.type} ${signature}`);
 }

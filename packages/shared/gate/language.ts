@@ -30,5 +30,7 @@ export function languageOf(words: readonly string[]): Language {
   if (share(/^[a-z\d]/) < 0.6) return 'other';
   const hits = LISTS.map((list) => ({ ...list, count: words.filter((word) => list.words.has(word)).length }));
   const best = hits.reduce((most, next) => (next.count > most.count ? next : most));
-  return words.length > 60 && best.count < words.length * 0.06 ? 'other' : best.language;
+  if (words.length <= 30 || best.count >= words.length * 0.1) return best.language;
+  if (share(/(?:ing|tion|ed|ly|ous|ness|ic|al|ine|ses)$|th|wh|^(?:of|and|to|by)$/) > 0.1) return 'en';
+  return best.count < words.length * 0.06 ? 'other' : best.language;
 }

@@ -36,7 +36,7 @@ export const rootsOf = (text: string): string[] =>
 /** Ignores case, accents, plurals, punctuation and a leading article. */
 export function fold(text: string): string {
   const words = wordsOf(text);
-  if (words.length > 1 && /^(?:the|an?) \S{2}/i.test(text)) words.shift();
+  if (words.length > 1 && /^(?:the |an? \S{2})/i.test(text)) words.shift();
   return words.map(numberless).join(' ');
 }
 

@@ -1,34 +1,75 @@
-import { seededRandom, shuffled } from '../basics';
-import { createGate } from '../gate';
-import { BLANK, holdsPhrase } from '../gate/words';
+import { gatherEvidence } from '../gate/evidence';
+import { gateOver } from '../gate/gate';
 import { LIMITS, type Draft, type NotePage } from '../schemas';
-import { sentencesOf } from './layout/sentences';
-import { capitalised } from './layout/titles';
+import { choose } from './choose';
+import { survey, type Knowledge } from './knowledge/survey';
+import { readLayout } from './layout/sentences';
+import type { Candidate } from './makers/candidate';
+import { cardQuestions } from './makers/cards';
+import { descriptionQuestions } from './makers/descriptions';
+import { listQuestions } from './makers/lists';
+import { numberQuestions } from './makers/numbers';
+import { sequenceQuestions } from './makers/sequences';
+import { tableQuestions } from './makers/tables';
+import { termQuestions } from './makers/terms';
+import { timelineQuestions } from './makers/timelines';
+import { loadTagger, plainTokens } from './prose/tagger';
 
-export type WriterOptions = { pause?: () => Promise<void>; existing?: readonly Draft[] };
+export type WriterOptions = {
+  /** Awaited between slices of work, to hand the thread back. */
+  pause?: () => Promise<void>;
+  /** Questions that the material has already. Only new ones are written, on the parts that these cover least. */
+  existing?: readonly Draft[];
+  /** Fewer than a run's 30, to leave room for questions from elsewhere. */
+  most?: number;
+};
 export type Written = { concepts: string[]; questions: Draft[] };
 
-export async function writeQuestions(pages: readonly NotePage[], options: WriterOptions = {}): Promise<Written> {
-  const gate = createGate(pages);
-  options.existing?.forEach((draft) => gate(draft));
-  const sentences = sentencesOf(pages).slice(0, 200);
-  const longWords = (text: string) => text.match(/\p{L}{6,}/gu) ?? [];
-  const pool = [...new Set(sentences.flatMap(({ text }) => longWords(text).map(capitalised)))];
-  const questions: Draft[] = [];
-  for (const { text, page, topic } of sentences) {
-    await options.pause?.();
-    for (const word of longWords(text)) {
-      const random = seededRandom(text + word);
-      const key = capitalised(word);
-      const wrong = shuffled(pool, random)
-        .slice(0, 20)
-        .filter((other) => !holdsPhrase(text, other));
-      const choices = shuffled([key, ...wrong.slice(0, 3)], random);
-      const payload = { prompt: text.replace(word, BLANK), options: choices, answer: choices.indexOf(key) };
-      const verdict = gate({ type: 'mcq', concept: key, topic, source: { quote: text, page }, payload });
-      if (verdict.ok && questions.push(verdict.draft)) break;
+const MAKERS = [
+  descriptionQuestions,
+  termQuestions,
+  numberQuestions,
+  timelineQuestions,
+  sequenceQuestions,
+  tableQuestions,
+  listQuestions,
+  cardQuestions,
+];
+/** A pause can cost a whole frame, so several small steps share one. */
+const STEPS_A_SLICE = 6;
+
+function* propose(knowledge: Knowledge): Generator<void, Candidate[]> {
+  const candidates: Candidate[] = [];
+  let count = 0;
+  for (const make of MAKERS) {
+    for (const candidate of make(knowledge)) {
+      if (candidate) candidates.push(candidate);
+      if (++count % 5 === 0) yield;
     }
-    if (questions.length === LIMITS.questionsPerRun) break;
   }
+  return candidates;
+}
+
+async function inSlices<Result>(work: Generator<void, Result>, pause: WriterOptions['pause']): Promise<Result> {
+  for (let count = 1; ; count++) {
+    const step = work.next();
+    if (pause && (step.done || count % STEPS_A_SLICE === 0)) await pause();
+    if (step.done) return step.value;
+  }
+}
+
+/** The same notes always give the same questions. Pages that await review give none. */
+export async function writeQuestions(pages: readonly NotePage[], options: WriterOptions = {}): Promise<Written> {
+  const { pause, existing = [], most = LIMITS.questionsPerRun } = options;
+  const trusted = pages.filter(({ needsReview }) => !needsReview);
+  const evidence = await inSlices(gatherEvidence(trusted), pause);
+  const layout = await inSlices(readLayout(trusted), pause);
+  const tag = evidence.language === 'en' ? await loadTagger() : plainTokens;
+  const knowledge = await inSlices(survey(layout, evidence.language, tag), pause);
+  const candidates = await inSlices(propose(knowledge), pause);
+  const questions = await inSlices(
+    choose(candidates, knowledge.statements, gateOver(evidence, existing), existing, most),
+    pause,
+  );
   return { concepts: [...new Set(questions.map(({ concept }) => concept))], questions };
 }

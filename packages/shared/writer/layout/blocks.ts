@@ -1,7 +1,7 @@
 import { withoutMarkup } from '../../gate/markup';
 import { UNSPACED, wordsOf } from '../../gate/words';
 import type { NotePage } from '../../schemas';
-import { linesOf, SENTENCE_END, type Line } from './lines';
+import { ENTRY_START, linesOf, SENTENCE_END, type Line } from './lines';
 
 /** A heading, paragraph, list item or table row, in the outline that the notes imply. */
 export type Block = {
@@ -13,6 +13,7 @@ export type Block = {
   /** Blocks of a higher rank fall under those of a lower one. */
   rank: number;
   ordinal: number | null;
+  isSpaced: boolean;
   cells: string[];
   /** The first row of the table that a row belongs to, where that row names the columns. */
   header: Block | null;
@@ -61,6 +62,8 @@ function headingRank(line: Line, next: Line | undefined, isFirst: boolean): numb
     /^(?:lec|week|ch|unit|topic|module|lesson|\p{L}{2,5} ?\d{3})/iu.test(line.text)
   )
     return 1;
+  const standsAlone = isFirst && next.isSpaced && line.text.length < 50 && !SENTENCE_END.test(line.text);
+  if (standsAlone && !line.text.endsWith(':') && !ENTRY_START.test(next.text)) return RANK.plainHeading;
   if (!looksLikeTitle(line.text) || /[:：]\**$/.test(line.text)) return null;
   const opensMore = next.marker !== null || next.isSpaced || next.text.length > line.text.length * 1.5;
   return (line.isSpaced && opensMore) || next.marker ? RANK.plainHeading : null;
@@ -74,6 +77,7 @@ function blockOf(line: Line, page: number, shape: Partial<Block>): Block {
     page,
     rank: line.marker ? RANK.item + line.indent + (line.marker === 'letter' ? 1 : 0) : RANK.text,
     ordinal: line.ordinal,
+    isSpaced: line.isSpaced,
     cells: [],
     header: null,
     parent: null,
@@ -110,6 +114,13 @@ export function blocksOfPage({ number, text }: NotePage): Block[] {
 const canHold = ({ kind, text }: Block) =>
   kind !== 'row' && (kind !== 'text' || /[:：]$/.test(text) || looksLikeTitle(text));
 
+/** An unmarked heading over a list reaches only to the empty line after that list. */
+const leavesList = (block: Block, heading: Block | undefined) =>
+  block.kind === 'text' &&
+  block.isSpaced &&
+  heading?.rank === RANK.plainHeading &&
+  heading.children[0]?.kind === 'item';
+
 /** Sets each block's parent and children. A heading that repeats, as on slides, carries on the earlier one. */
 export function nest(blocks: readonly Block[]): Block[] {
   const open: Block[] = [];
@@ -123,6 +134,7 @@ export function nest(blocks: readonly Block[]): Block[] {
       continue;
     }
     for (let top = open.at(-1); top && !isUnderNumber(top) && top.rank >= block.rank; top = open.at(-1)) open.pop();
+    if (leavesList(block, open.at(-1))) open.pop();
     block.parent = open.at(-1) ?? null;
     block.parent?.children.push(block);
     if (canHold(block) && open.length < 12) open.push(block);

@@ -17,7 +17,7 @@ const BULLET = /^(?:[-*+–—o§>] +|=> +|-> +|[•◦▪▫■□●○‣⁃�
 const NUMBER = /^(?:step (\d{1,2})[.:)]? (?:[-–] )?|\(?(\d{1,2})(?:[.)] +|[.)](?=\p{L}{2})|、))/iu;
 const LETTER = /^\(?(?:[a-h]|[ivx]{2,4})[.)] +/;
 const STRUCTURE = /^(?:#{1,6} |\||\+[-=]{3}|[-=_*]{3,}$|: )/;
-const ENTRY_START = /^(?:\S+ ){0,4}?\S+(?::\**| [-–—=]| ?->| →) \S|\t/;
+export const ENTRY_START = /^(?:\S+ ){0,4}?\S+(?::\**| [-–—=]| ?->| →) \S|\t/;
 export const SENTENCE_END = /[.!?。！？]["'”’)*]*$/;
 const OPEN_END = /(?:,|\b(?:the|an?|of|and|or|to|in|by|for|with|that|which|is|are|from|as|at|between))$/;
 

@@ -3,7 +3,7 @@ import { hasDebris } from '../../gate/markup';
 import type { Block } from './blocks';
 
 const NUMBERING =
-  /^(?:(?:chapter|ch\.?|lecture|lec|week|unit|topic|section|part|module|lesson|slide|kapitel|chapitre|tema) ?\d+[\d.]*\s*[-–—:.]?\s*|\d{1,2}(?:\.\d+)*[.)]?\s+|[IVX]{1,4}\.\s+)/i;
+  /^(?:(?:[a-z]{2,6} ?(?:\d{3}\w?)?[ :–-]+)?(?:chapter|ch\.?|lecture|lec|week|unit|topic|section|part|module|lesson|slide|kapitel|chapitre|tema) ?\d+[\d.]*\s*[-–—:.]?\s*|\d{1,2}(?:\.\d+)*[.)]?\s+|[IVX]{1,4}\.\s+)/i;
 const SAYS_NOTHING =
   /^(?:introduction|intro|overview|summary|conclusions?|notes?|background|key (?:terms|points|concepts|ideas)|definitions?|glossary|vocab(?:ulary)?|terminology|examples?|recap|review|abstract|misc|other|basics|steps|procedure|methods?|results|discussion)$/i;
 
@@ -27,7 +27,7 @@ export const titleOf = (heading: string): string =>
   capitalised(
     calmed(heading.slice(0, 200).replace(NUMBERING, ''))
       .replace(/\(?\b(?:cont(?:inued|'d|d|\.)|\d+ ?(?:\/|of) ?\d+)\)?$/i, '')
-      .replace(/[\s:：#.–-]+$/, '')
+      .replace(/[\s:：#.!–-]+$/, '')
       .trim(),
   );
 

@@ -1,0 +1,64 @@
+import type { Language } from '../../gate/language';
+import type { Statement } from '../prose/statements';
+import { nounPhrasesOf, textOf } from '../prose/phrases';
+import { isName } from './entries';
+
+/** A term that a sentence introduces. `meaning` is null where the sentence cannot be cut down to one. */
+export type Definition = { name: string; aliases: string[]; meaning: string | null; isLoose?: boolean };
+
+const NAMING =
+  /\b(?:called|known as|termed|referred to as|named|the (?:term|word)|calls? (?:this|it|these|them)(?: [\w ]{1,60}?(?= the))?|famous slogan) (?:the |an? )?/g;
+const DEFINING =
+  /^(?:(?:The|An?) )?([^,;:()]{2,45}?)(?: \(([^()]{1,40})\)|, (?:or|also called|also known as|also referred to(?: as)?) (?:the |an? )?([^,]{2,40}),)? (?:(?:is|are) defined as|refers? to|means(?! that)|(?:is|are|was|were)(?= (?:an?|the(?! (?:most|least)\b)|any|when|\w+s (?:that|which|where))\b)) (.{12,})$/;
+const APPOSED = /^(?:(?:The|An?) )?([^,;:()]{2,40}), (an? [^,]{12,}),/;
+const NAMED_LAST =
+  /^((?:An?|The|What|\w+ing) [^;]{12,}?),? (?:is|are) (?:called|known as|termed|referred to as) (?:the |an? )?[^,;]{2,45}$/;
+
+const FOREIGN_SUBJECT =
+  /^(?:(?:der|die|das|eine?|le|la|les|une?|el|los|las|una|il|lo|gli|i|o|a|os|as|uma?|de|het|een) |l['’])(\S{3,}(?: (?:de|du|di|do|da) \S+| \S+(?:al|ale|ic[ao]s?|ique|iv[ao]|aire|ar))?) (.{15,})$/i;
+const FOREIGN_COPULA = / (?:ist|sind|meint|umfasst|bezeichnet|est|sont|désigne|es|son|è|sono|é|são|is|zijn|—) /;
+const FOREIGN_NAMING =
+  /\b(?:se llaman?|se denominan?|s['’]appelle|appelée?s?|si chiama|chama-se|nennt man(?: auch)?|spricht man(?: auch)? von|bezeichnet man als|heißt|noemen we) (?:(?:el|la|le|les|il) )?([^,.;]{3,35})[.,]?$/i;
+
+function foreignDefinitions({ text }: Statement, language: Language): Definition[] {
+  const named = FOREIGN_NAMING.exec(text)?.[1] ?? /称为([^，。、]{2,8})。/.exec(text)?.[1];
+  if (named) return [{ name: named, aliases: [], meaning: null }];
+  const subject = FOREIGN_SUBJECT.exec(text)?.[1] ?? /^(\S+(?: \S+)?) — /.exec(text)?.[1];
+  const isNoun = subject !== undefined && (language !== 'de' || /^\p{Lu}\S+$/u.test(subject));
+  const isLoose = !FOREIGN_COPULA.test(text);
+  return isNoun ? [{ name: subject, aliases: [], meaning: null, isLoose }] : [];
+}
+
+function namedIn({ text, tokens }: Statement): Definition[] {
+  const phrases = nounPhrasesOf(tokens);
+  return [...text.matchAll(NAMING)].flatMap(({ 0: cue, index }) => {
+    const rest = text.slice(index + cue.length);
+    const first = tokens.findIndex(({ start }) => start >= index + cue.length);
+    const phrase = phrases.find(({ from, to }) => from <= first + 1 && to >= first);
+    const closed = /^[“"]([^”"]{3,45}?)[.,]?[”"]|^((?:[\p{L}\d-]+ (?:of )?){0,1}[\p{L}\d-]+)(?=[.,;:]| \(|$)/u.exec(
+      rest,
+    );
+    const name = closed?.[1] ?? closed?.[2] ?? (phrase && textOf(text, tokens, { from: first, to: phrase.to }));
+    if (!name || /^(?:for|to|on|upon|after|by|in|it|this)\b/.test(name)) return [];
+    const alias = /^(?:,? or (?:the |an? )?([\w -]{3,35})[,.]| \(([^()]{2,30})\))/.exec(rest.slice(name.length));
+    const meaning = NAMED_LAST.exec(text)?.[1] ?? null;
+    return [{ name, aliases: alias ? [alias[1] ?? alias[2] ?? ''] : [], meaning }];
+  });
+}
+
+export function definitionsIn(statement: Statement, language: Language): Definition[] {
+  if (language !== 'en') return foreignDefinitions(statement, language).filter(({ name }) => isName(name));
+  const { text, tokens } = statement;
+  const named = namedIn(statement).filter(({ name }) => isName(name));
+  const defining = DEFINING.exec(text);
+  const apposed = APPOSED.exec(text);
+  const name = (defining ?? apposed)?.[1];
+  if (!name || !isName(name) || statement.flaw === Infinity) return named;
+  const start = text.indexOf(name);
+  const inside = tokens.filter((token) => token.start >= start && token.end <= start + name.length);
+  const isPhrase =
+    inside.every(({ role }) => role === 'noun' || role === 'adjective') && inside.at(-1)?.role === 'noun';
+  if (!isPhrase || (!defining && inside.some(({ tags }) => tags.has('Date')))) return named;
+  const aliases = [defining?.[2] ?? defining?.[3] ?? []].flat();
+  return [...named, { name, aliases, meaning: defining?.[4] ?? apposed?.[2] ?? null }];
+}

@@ -1,0 +1,86 @@
+import { isFunctionWord } from '../../gate/language';
+import { fold, UNSPACED, wordsOf } from '../../gate/words';
+import type { Block } from '../layout/blocks';
+import { isTelling, titleOf } from '../layout/titles';
+import { PLAIN_NOUNS } from '../lexicon/common';
+import { isAuxiliary, isFinite } from '../prose/tagger';
+import type { Statement } from '../prose/statements';
+
+/** What the layout says of a term: "term: meaning", a table row, or a heading over its first line. */
+export type Entry = { name: string; aliases: string[]; meaning: string; group: string; isUnderHeading: boolean };
+
+const SEPARATOR = /^(.{1,70}?)(?:: +|：| +(?:[-–—=]|--|->|→|=>) +| [–—]|(?<=\p{L})[-–] (?!and|or|und|oder))(.{2,})$/u;
+const YEAR_LIKE = /\b(?:1\d|20)\d\d\b|^[\d\W]+$/;
+
+const blockIds = new WeakMap<Block, number>();
+let blockCount = 0;
+
+/** A name for the set of things that stand under one block. */
+export function groupUnder(block: Block | null): string {
+  if (block && !blockIds.has(block)) blockIds.set(block, ++blockCount);
+  return `under ${block ? blockIds.get(block) : 'nothing'}`;
+}
+
+export function isName(text: string): boolean {
+  const words = wordsOf(text);
+  if (UNSPACED.test(text)) return words.length <= 10 && !/[，。]|^注意/.test(text);
+  if (!words.length || words.length > 5 || text.length > 45 || YEAR_LIKE.test(text) || /[,;?!“"]|^\d+ /.test(text))
+    return false;
+  return (
+    !isFunctionWord(words.at(-1) ?? '') &&
+    !PLAIN_NOUNS.has(fold(text)) &&
+    !/^\w+ing the |^(?:step|day|week|part|how|why|what|if|when|to|in|for|following|folgenden?)\b/i.test(text)
+  );
+}
+
+/** "Dynamic linking (shared libraries)" is a name and an alias. */
+export function splitAliases(text: string): { name: string; aliases: string[] } {
+  const [, name = text, inner] = /^(.+?) ?[(（]([^()（）]+)[)）]$/.exec(text) ?? [];
+  return { name: name.replace(/^["“]|["”]$/g, ''), aliases: inner?.split(/[,，] ?/) ?? [] };
+}
+
+function entryOf(left: string, meaning: string, group: string, isUnderHeading = false): Entry | null {
+  const { name, aliases } = splitAliases(left.trim());
+  return isName(name) && /[\p{L}\d]/u.test(meaning)
+    ? { name, aliases, meaning: meaning.trim(), group, isUnderHeading }
+    : null;
+}
+
+const isSymbol = (text: string) =>
+  !/\p{L}{3}/u.test(text.replace(/ or /, ' ')) && !/\p{Lu}{2}/u.test(text) && !UNSPACED.test(text);
+
+function pairEntry(left: string, right: string, group: string): Entry | null {
+  if (/^[QA]$/.test(left)) return null;
+  return isSymbol(left) && /[^\d\W]|[^ -~]/.test(left) && !/\d{2}/.test(left)
+    ? entryOf(right.replace(/\.$/, ''), left, 'symbols')
+    : entryOf(left, right, group);
+}
+
+export function entryIn({ sentence, tokens, text }: Statement, isEnglish: boolean): Entry | null {
+  const { block } = sentence;
+  if (block.kind === 'row') {
+    const [left, right, ...more] = block.cells;
+    return left && right && !more.length && block.header !== block
+      ? pairEntry(left, right, groupUnder(block.header ?? block.parent))
+      : null;
+  }
+  const [, left, right] = SEPARATOR.exec(sentence.text) ?? [];
+  if (left && right && sentence.opensBlock) {
+    const head = tokens.filter(({ end }) => end <= left.length);
+    const isClause = head.some(isAuxiliary) || (head.length > 3 && head.slice(1, -1).some(isFinite));
+    return isClause || /→|->/.test(right) || (right.length < 5 && !/\d/.test(right))
+      ? null
+      : pairEntry(left, right, groupUnder(block.parent));
+  }
+  const { parent } = block;
+  if (!parent || !sentence.opensBlock || parent.children[0] !== block || block.kind !== 'text' || !isEnglish)
+    return null;
+  const isFragment =
+    isFinite(tokens[0]) ||
+    !tokens.some(isFinite) ||
+    /^(?:An?|The) \S+(?: \S+)? (?:that|which) (?!.* (?:is|are|was|were) )/.test(text);
+  const title = titleOf(parent.text);
+  return isFragment && isTelling(title) && !/[:：]$/.test(text) && tokens.length > 2 && tokens.length < 25
+    ? entryOf(title, sentence.text, groupUnder(parent.parent), true)
+    : null;
+}

@@ -1,0 +1,159 @@
+import { tellingRoots } from '../../gate/wording';
+import { fold, rootsOf, shareIn } from '../../gate/words';
+import { familiesOf, kindsOf } from '../lexicon/families';
+import type { Statement } from '../prose/statements';
+import type { Knowledge } from './survey';
+import { looksPlural, newTerm, STRESS, type Term } from './terms';
+
+/** A possible wrong answer, with how like the right one it is. About 2 tempts; 4 is a true sibling. */
+export type Rival = { term: Term; likeness: number };
+
+const ABSTRACT = /(?:tion|sion|sis|ism|ment|ity|ance|ence|ing|ure|age|ship|ness|phase|cy)s?$/;
+const AGENT = /(?:ist|ian|[^s]ant|mer|yer)s?$/;
+const headOf = ({ key }: Term) =>
+  key
+    .replace(/ of .*/, '')
+    .split(' ')
+    .at(-1) ?? '';
+const sharedWith = (one: ReadonlySet<string>, other: ReadonlySet<string>) => [...one].filter((item) => other.has(item));
+const holds = (whole: string, part: string) => ` ${whole} `.includes(` ${part} `);
+
+function formLikeness(term: Term, other: Term): number {
+  const [head, otherHead] = [headOf(term), headOf(other)];
+  const [words, otherWords] = [term.key.split(' '), other.key.split(' ')];
+  if (head === otherHead || (words.length > 1 && term.key.includes(' v ') && other.key.includes(' v '))) return 2.6;
+  const isAcronym = ({ text }: Term) => /^[A-Z\d/]{2,}$/.test(text);
+  if (isAcronym(term) !== isAcronym(other)) return -1;
+  const ending = head.length > 5 && head.slice(-4) === otherHead.slice(-4) ? 0.8 : 0;
+  const opening = words.length > 1 && words[0] === otherWords[0] ? 0.6 : 0;
+  const sort = ABSTRACT.test(term.text) === ABSTRACT.test(other.text) ? 0.2 : -0.5;
+  return ending + opening + sort + (isAcronym(term) ? 0.8 : 0) + (words.length === otherWords.length ? 0.2 : 0);
+}
+
+export function likenessOf(term: Term, other: Term): number {
+  if (other.key === term.key || term.kin.has(other.key) || holds(term.key, other.key) || holds(other.key, term.key))
+    return -Infinity;
+  if (sharedWith(term.kin, other.kin).length && term.stress + other.stress < 2 * STRESS.defined) return -Infinity;
+  const groups = sharedWith(term.groups, other.groups);
+  const beside = groups.some((group) => !group.startsWith('listed')) ? 2.2 : groups.length ? 1.6 : 0;
+  const kind =
+    term.kind !== other.kind ? (beside ? -0.5 : -4) : { term: 0, name: 1.2, place: 2.6, person: 3 }[term.kind];
+  const marked = Math.min(term.stress, other.stress) >= STRESS.bold ? 1.1 : Math.min(other.weight, 3) * 0.25;
+  const neighbours = sharedWith(term.neighbours, other.neighbours).map((word) =>
+    /^(?:the|an?|of|and) _|_ (?:is|are)$/.test(word) ? 0.2 : 0.6,
+  );
+  const places = [term, other].map(({ mentions }) => mentions[0]?.statement.sentence.number ?? NaN);
+  const agents = Number(AGENT.test(term.text) !== AGENT.test(other.text));
+  const near = Math.abs((places[0] ?? 0) - (places[1] ?? 0)) < 12 ? 0.4 : 0;
+  return (
+    beside +
+    kind +
+    marked +
+    near -
+    agents +
+    formLikeness(term, other) +
+    Math.min(
+      1.2,
+      neighbours.reduce((a, b) => a + b, 0),
+    )
+  );
+}
+
+/** Members of the term's family, where the notes bear out that the term is meant in that sense. */
+function relativesOf(term: Term, { terms, isEnglish }: Knowledge): Rival[] {
+  if (!isEnglish) return [];
+  const presentIn = (family: string[]) => family.filter((member) => terms.has(fold(member))).length;
+  const [family] = familiesOf(term.key).sort((a, b) => presentIn(b) - presentIn(a));
+  const isMeant = family && (presentIn(family) > 1 || (term.key.length > 6 && familiesOf(term.key).length === 1));
+  const [modifier = '', ...rest] = term.text.split(' ');
+  const kinds = kindsOf(modifier, rest.join(' ')).map((kind) => [kind, ...rest].join(' '));
+  const texts = [...(isMeant ? family : []), ...kinds];
+  return texts
+    .filter((text) => fold(text) !== term.key && !term.kin.has(fold(text)))
+    .map((text) => {
+      const known = terms.get(fold(text));
+      return { term: known ?? newTerm(text, term.kind), likeness: known ? 5 : 3.4 };
+    });
+}
+
+const ranked = new WeakMap<Term, Rival[]>();
+
+function rankedRivalsOf(term: Term, knowledge: Knowledge): Rival[] {
+  let rivals = ranked.get(term);
+  if (!rivals) {
+    const inNotes = knowledge.leading.map((other) => ({
+      term: other,
+      likeness:
+        likenessOf(term, other) - (knowledge.isEnglish || looksPlural(term.text) === looksPlural(other.text) ? 0 : 0.8),
+    }));
+    rivals = [...relativesOf(term, knowledge), ...inNotes.filter(({ likeness }) => likeness > 0.6)];
+    ranked.set(term, (rivals = rivals.sort((a, b) => b.likeness - a.likeness).slice(0, 24)));
+  }
+  return rivals;
+}
+
+const statementRoots = new WeakMap<Statement, Set<string>>();
+
+export function rootsIn(statement: Statement): Set<string> {
+  const roots = statementRoots.get(statement) ?? new Set(rootsOf(statement.text));
+  statementRoots.set(statement, roots);
+  return roots;
+}
+
+/** The term in the other number, where that is safe to form. */
+function inNumber({ text, kind, mentions, neighbours }: Term, isPlural: boolean): string | null {
+  if (kind !== 'term' || looksPlural(text) === isPlural) return text;
+  const seen = mentions
+    .map(({ statement, start, end }) => statement.text.slice(start, end))
+    .find((form) => looksPlural(form) === isPlural);
+  if (seen) return seen.charAt(0).toLowerCase() === text.charAt(0) ? text.charAt(0) + seen.slice(1) : seen;
+  if (!isPlural) return /[^ieshao]s$|[^ihsxo]es$/.test(text) ? text.slice(0, -1) : null;
+  const isCounted = neighbours.has('a _') || neighbours.has('an _');
+  return isCounted && /[^sxyhma]$/.test(text) && !text.includes(' of ') ? `${text}s` : null;
+}
+
+export type Setting = {
+  /** The words that the student will see beside the choices. */
+  cue: string;
+  statement: Statement;
+  /** The right answer as shown. */
+  key: string;
+  /** Whether the choices must fit the grammar of a sentence. */
+  mustAgree: boolean;
+};
+
+export type Rivalry = { wrong: string[]; likeness: number };
+
+/** Three wrong answers that are like the term and that the notes do not also bear out, or null. */
+export function rivalsFor(
+  term: Term,
+  { cue, statement, key, mustAgree }: Setting,
+  knowledge: Knowledge,
+): Rivalry | null {
+  const said = fold(cue);
+  const cueRoots = rootsOf(cue).filter((root) => rootsIn(statement).has(root));
+  const echoed = tellingRoots(cue, key, []);
+  const chosen: (Rival & { text: string })[] = [];
+  for (const rival of rankedRivalsOf(term, knowledge)) {
+    const text = mustAgree && knowledge.isEnglish ? inNumber(rival.term, looksPlural(key)) : rival.term.text;
+    if (!text || holds(said, rival.term.key) || holds(fold(statement.quote), rival.term.key)) continue;
+    if (
+      shareIn(echoed, new Set(rootsOf(text))) < 1 ||
+      [...rival.term.kin].some((kin) => holds(said, kin) && !term.kin.has(kin) && !rival.term.stress)
+    )
+      continue;
+    if (chosen.some(({ term: other }) => likenessOf(other, rival.term) === -Infinity)) continue;
+    const isSetApart =
+      term.stress + rival.term.stress >= 2 * STRESS.defined && sharedWith(term.groups, rival.term.groups).length > 0;
+    const isAlsoTrue =
+      !isSetApart &&
+      rival.term.mentions
+        .slice(0, 40)
+        .some((mention) => mention.statement !== statement && shareIn(cueRoots, rootsIn(mention.statement)) >= 0.7);
+    if (isAlsoTrue) continue;
+    if (chosen.push({ ...rival, text }) === 3) break;
+  }
+  if (chosen.length < 3) return null;
+  const [, second = 0, third = 0] = chosen.map(({ likeness }) => Math.min(likeness, 4));
+  return { wrong: chosen.map(({ text }) => text), likeness: (2 * second + third) / 3 };
+}

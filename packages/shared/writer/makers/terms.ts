@@ -1,0 +1,91 @@
+import { BLANK, rootsOf } from '../../gate/words';
+import { rivalsFor } from '../knowledge/rivals';
+import type { Knowledge } from '../knowledge/survey';
+import { STRESS, type Mention } from '../knowledge/terms';
+import { verbAfterSubject } from '../prose/phrases';
+import { candidate, conceptOf, mcq, unstopped, type Candidate, type Maker } from './candidate';
+import { fixOf, stemOf } from './gaps';
+
+const MOST_A_STATEMENT = 3;
+const UNCOUNTED = /(?:back|ation|ing|ment|energy|memory|tissue|storage|ence)$/;
+
+/** "Who proposed…?" in place of "_____ proposed…", where the blank is the subject of a single clause. */
+function asQuestion(stem: string, { term, statement, from, to }: Mention, options: readonly string[]): string {
+  const predicate = /^(?:The |A\(n\) )?_+ (.*)$/.exec(stem)?.[1];
+  const verb = statement.tokens[verbAfterSubject(statement.tokens, { from, to }) ?? -1]?.text;
+  if (!predicate || !verb || /[;:]|, (?:and|but|so|while|whereas) |\. /.test(predicate)) return stem;
+  const heads = new Set(options.map((option) => option.split(' ').at(-1)?.toLowerCase()));
+  const [head] = heads;
+  const asker =
+    term.kind === 'person'
+      ? 'Who'
+      : heads.size === 1 && term.kind === 'term'
+        ? `Which ${UNCOUNTED.test(head ?? '') ? 'kind of ' : ''}${head}`
+        : 'Which of these';
+  return `${asker} ${unstopped(predicate)}?`;
+}
+
+/** How firmly the rest of the statement points to this one term. */
+function pointednessOf(mention: Mention, stem: string, knowledge: Knowledge): number {
+  const { statement, term, start, end } = mention;
+  const [before, after] = [statement.text.slice(0, start), statement.text.slice(end)];
+  const cues = rootsOf(stem.replace(BLANK, '')).length;
+  if (cues < 3) return -Infinity;
+  if (knowledge.introduced.get(statement)?.includes(term)) return 2;
+  const isExample = /(?:such as|including|like|e\.?g\.?,?|for example,?) [^.;]*$|\([^)]*$/.test(before);
+  const isListed =
+    (/(?:,| and| or) (?:the |an? )?$/.test(before) && mention.from > 2) ||
+    /^(?:,? (?:and|or) (?!is|are|\w+s (?:the|an?) ))/.test(after);
+  const isSubject =
+    verbAfterSubject(statement.tokens, mention) !== null || /^(?:During|In|At|Under) (?:the )?$/.test(before);
+  const isQualified =
+    (statement.tokens[mention.from]?.isJoined && statement.tokens[mention.from - 1]?.role === 'adjective') ||
+    /^ of /.test(after);
+  const anchors = (knowledge.mentionsIn.get(statement) ?? []).filter(
+    (other) => other.term !== term && other.term.weight >= 1.5,
+  );
+  const isCommonplace =
+    term.mentions.length > Math.min(14, Math.max(isSubject ? 5 : 2, knowledge.statements.length * 0.12));
+  const faults =
+    (isExample ? 2 : 0) +
+    (isListed ? 1 : 0) +
+    (isQualified ? 0.7 : 0) +
+    (cues < 5 ? 0.5 : 0) +
+    (isCommonplace ? 1.5 : 0);
+  return (isSubject ? 0.6 : 0) + (anchors.length ? 0.2 : -0.6) - faults;
+}
+
+function* questionsOn(mention: Mention, knowledge: Knowledge): Generator<Candidate | null> {
+  const { statement, term, start, end } = mention;
+  const surface = statement.text.slice(start, end);
+  const key =
+    start === 0 && term.text.charAt(0) !== surface.charAt(0) ? term.text.charAt(0) + surface.slice(1) : surface;
+  const stem = stemOf({ statement, start, end, key });
+  const pointedness = stem ? pointednessOf(mention, stem, knowledge) : -Infinity;
+  if (!stem || pointedness < -2) return;
+  const rivalry = rivalsFor(term, { cue: stem, statement, key, mustAgree: true }, knowledge);
+  if (!rivalry) return;
+  const { wrong, likeness } = rivalry;
+  const merit = Math.min(term.weight, 4) * 0.65 + likeness + pointedness - statement.flaw;
+  const concept = term.weight >= STRESS.bold ? term.text : conceptOf(statement, knowledge, term.text);
+  const prompt = knowledge.isEnglish ? asQuestion(stem, mention, [key, ...wrong]) : stem;
+  yield candidate(mcq(prompt, key, wrong), concept, [statement], merit);
+  if (knowledge.isEnglish && pointedness >= 0.8 && likeness >= 3)
+    yield fixOf({ statement, start, end, key, wrong }, concept, merit - 0.5, knowledge);
+}
+
+/** Asks for the key terms of each statement. */
+export const termQuestions: Maker = function* (knowledge) {
+  const entries = new Set(
+    knowledge.descriptions.filter(({ source }) => source === 'entry').map(({ statement }) => statement),
+  );
+  const leading = new Set(knowledge.leading);
+  for (const [statement, mentions] of knowledge.mentionsIn) {
+    if (statement.flaw > 3 || entries.has(statement) || statement.sentence.block.kind === 'row') continue;
+    const askable = mentions.filter(({ term, isWhole }) => isWhole && term.weight >= 0.9 && leading.has(term));
+    for (const mention of askable.sort((a, b) => b.term.weight - a.term.weight).slice(0, MOST_A_STATEMENT)) {
+      yield* questionsOn(mention, knowledge);
+    }
+    yield null;
+  }
+};
