@@ -1,36 +1,31 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
 import { expect, onTestFinished, test } from 'vitest';
 import { startServer } from './server';
 import { folderStore } from './services/files';
 import { STAND_IN_POLICY } from './stand-in';
-import { freshPostgres, queryOnce, TEST_DATABASE_URL } from './testing/database';
+import { queryOnce } from './testing/database';
 import { inlineWriter } from './testing/plain-reader';
+import { freshPlaces } from './testing/servers';
 import { Student } from './testing/student';
 
 const FIXTURES = join(import.meta.dirname, '../fixtures');
 
 /** A data folder, and with TEST_DATABASE_URL a database, that can be changed while no server runs. */
 async function freshStorage() {
-  const dataDir = mkdtempSync(join(tmpdir(), 'pilfer-data-'));
-  const postgres = TEST_DATABASE_URL && (await freshPostgres());
-  onTestFinished(async () => {
-    rmSync(dataDir, { recursive: true });
-    await postgres?.drop();
-  });
+  const { dataDir, databaseUrl } = await freshPlaces();
   return {
     files: folderStore(join(dataDir, 'files')),
     async runSql(text) {
-      if (postgres) return queryOnce(postgres.url, text);
+      if (databaseUrl) return queryOnce(databaseUrl, text);
       const lite = await PGlite.create(join(dataDir, 'database'));
       await lite.exec(text).finally(() => lite.close());
     },
     async start(policy) {
       const server = await startServer({
         dataDir,
-        databaseUrl: postgres?.url,
+        databaseUrl,
         policy: { ...STAND_IN_POLICY, ...policy },
         parts: { mailer: async () => {}, starter: inlineWriter },
       });

@@ -1,28 +1,23 @@
-import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { request } from 'node:http';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { seededRandom } from '@pilfer/shared/basics';
 import { expect, onTestFinished, test } from 'vitest';
 import { startStandInModel } from '../services/model/testing';
 import { textPdf } from '../services/reading/testing';
-import { freshPostgres, queryOnce, TEST_DATABASE_URL } from '../testing/database';
+import { queryOnce, TEST_DATABASE_URL } from '../testing/database';
 import { aMaterial, aSession, CELL_NOTES } from '../testing/rows';
 import { spawnServer } from '../testing/server-process';
+import { freshPlaces } from '../testing/servers';
 import { eventually, send } from '../testing/student';
 
 const LONG_MS = 400_000;
 const pdf = { bytes: textPdf([CELL_NOTES]) };
 
 async function freshSettings() {
-  const DATA_DIR = mkdtempSync(join(tmpdir(), 'pilfer-faults-'));
-  const postgres = TEST_DATABASE_URL && (await freshPostgres());
-  onTestFinished(async () => {
-    rmSync(DATA_DIR, { recursive: true });
-    await postgres?.drop();
-  });
-  return { DATA_DIR, DATABASE_URL: postgres?.url };
+  const { dataDir, databaseUrl } = await freshPlaces();
+  return { DATA_DIR: dataDir, DATABASE_URL: databaseUrl };
 }
 
 async function serve(settings) {
