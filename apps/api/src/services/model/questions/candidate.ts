@@ -1,6 +1,6 @@
 import { titleKey } from '@pilfer/shared/bank';
 import { seededRandom, shuffled } from '@pilfer/shared/basics';
-import { holdsPhrase } from '@pilfer/shared/gate';
+import { holdsPhrase, rootsOf, shareIn } from '@pilfer/shared/gate';
 import type { Draft } from '@pilfer/shared/schemas';
 import type { CitableSentence } from '@pilfer/shared/writer';
 import { itemSchema, type Item } from './items';
@@ -10,6 +10,9 @@ import { takesNewConcepts } from './request';
 export type Candidate = { ok: true; draft: Draft; cited: CitableSentence[] } | { ok: false; reason: string };
 
 const MOST_SPANS_A_SIDE = 5;
+
+const wrongOf = ({ answer, options }: { answer: string; options: string[] }) =>
+  options.filter((option) => option.toLowerCase() !== answer.toLowerCase()).slice(0, 3);
 
 function withKey(key: string, wrong: readonly string[]) {
   const options = shuffled([key, ...wrong], seededRandom([key, ...wrong].join()));
@@ -24,9 +27,10 @@ function spansOf(text: string, wordsEach: number): string[] {
   return Array.from({ length: count }, (_, at) => words.slice(edge(at), edge(at + 1)).join(' '));
 }
 
-function fixOf({ question, answer: key, wrong }: Extract<Item, { type: 'fix' }>, sentence: string) {
+function fixOf(item: Extract<Item, { type: 'fix' }>, sentence: string) {
+  const { question, answer: key } = item;
   const [before = '', after, again] = sentence.split(key);
-  const [mistake = '', ...others] = wrong;
+  const [mistake = '', ...others] = wrongOf(item);
   if (after === undefined || again !== undefined || /\S$/.test(before)) return null;
   const [, stop = '', rest = ''] = /^([.,;:!?]?)(?: (.*))?$/s.exec(after) ?? [];
   if (after !== '' && !stop && !rest) return null;
@@ -41,7 +45,7 @@ function questionOf(item: Item, quote: string) {
   const prompt = item.question;
   switch (item.type) {
     case 'mcq':
-      return { type: item.type, payload: { prompt, ...withKey(item.answer, item.wrong) } };
+      return { type: item.type, payload: { prompt, ...withKey(item.answer, wrongOf(item)) } };
     case 'match': {
       const pairs = item.pairs.map(({ term, meaning }) => ({ left: term, right: meaning }));
       return { type: item.type, payload: { prompt, pairs } };
@@ -66,13 +70,25 @@ function conceptOf(named: string, cited: CitableSentence[], passage: Passage) {
   return { title: named.charAt(0).toUpperCase() + named.slice(1), topic: cited[0]?.topic ?? null };
 }
 
+/** Models often cite the wrong number, so one sentence that bears the question out better takes its place. */
+function bestCitation(item: Item, cited: CitableSentence[], { sentences }: Passage): CitableSentence[] {
+  if (item.type !== 'mcq') return cited;
+  const [key, stem] = [rootsOf(item.answer), rootsOf(item.question)];
+  const fit = (quoted: CitableSentence[]) => {
+    const roots = new Set(quoted.flatMap(({ text }) => rootsOf(text)));
+    return shareIn(key, roots) + shareIn(stem, roots);
+  };
+  return sentences.reduce((best, sentence) => (fit([sentence]) > fit(best) ? [sentence] : best), cited);
+}
+
 /** Turns what the model wrote into a draft for the gate, quoting the student's own sentences. */
 export function candidateOf(written: unknown, passage: Passage): Candidate {
   const item = itemSchema.safeParse(written).data;
   if (!item) return { ok: false, reason: 'malformed' };
-  const cited = passage.sentences.filter(({ number }) => item.sentences.includes(number));
+  const named = passage.sentences.filter(({ number }) => item.sentences.includes(number));
+  const cited = bestCitation(item, named, passage);
   const [first] = cited;
-  if (!first || cited.length < new Set(item.sentences).size) {
+  if (!first || named.length < new Set(item.sentences).size) {
     return { ok: false, reason: 'it cites a sentence that it was not given' };
   }
   const quote = cited.map(({ text }) => text).join(item.type === 'mcq' ? ' ' : '\n');

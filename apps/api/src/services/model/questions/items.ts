@@ -5,23 +5,23 @@ import * as z from 'zod';
 const text = z.string().trim().min(1);
 
 function itemsWith(concept: z.ZodType<string>, sentence: z.ZodType<number>) {
-  const about = <Type extends string>(type: Type, most: number) => ({
-    type: z.literal(type),
-    concept,
-    sentences: z.array(sentence).min(1).max(most),
-  });
-  return z.union([
-    z.object({ ...about('mcq', 3), question: text, answer: text, wrong: z.array(text).length(3) }),
+  // The citation comes last: asked for it first, a small model just counts upwards.
+  const item = <Type extends string, Body extends z.ZodRawShape>(type: Type, body: Body, mostCited: number) =>
     z.object({
-      ...about('match', 5),
+      type: z.literal(type),
+      concept,
       question: text,
-      pairs: z
-        .array(z.object({ term: text, meaning: text }))
-        .min(3)
-        .max(5),
-    }),
-    z.object({ ...about('order', 7), question: text, steps: z.array(text).min(3).max(7) }),
-    z.object({ ...about('fix', 1), question: text, answer: text, wrong: z.array(text).length(3) }),
+      ...body,
+      sentences: z.array(sentence).min(1).max(mostCited),
+    });
+  // The options include the answer, because models repeat it among wrong options however they are asked.
+  const choice = { answer: text, options: z.array(text).length(4) };
+  const pair = z.object({ term: text, meaning: text });
+  return z.union([
+    item('mcq', choice, 3),
+    item('match', { pairs: z.array(pair).min(3).max(5) }, 5),
+    item('order', { steps: z.array(text).min(3).max(7) }, 7),
+    item('fix', choice, 1),
   ]);
 }
 

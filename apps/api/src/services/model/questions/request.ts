@@ -13,16 +13,16 @@ Rules
 - Ask nothing about asides, references, or how the course is run. Write fewer questions if the notes hold too few facts.
 - A question stands alone: it never mentions the notes, a sentence or a figure, and never says NOT or EXCEPT.
 - The answer uses the notes' words and is under 10 words. The question must not contain it.
-- Wrong options are as long as the answer and of the same kind, tempting, and plainly false according to the notes.
+- "options" holds the answer and three wrong options: as long as it, of the same kind, tempting, and plainly false.
 
 Reply with JSON only: {"questions": [...]}. Make most of them mcq. The four forms:
-{"type":"mcq","concept":"...","sentences":[4],"question":"...","answer":"...","wrong":["...","...","..."]}
-{"type":"match","concept":"...","sentences":[2,3,5],"question":"...","pairs":[{"term":"...","meaning":"..."}]}
-{"type":"order","concept":"...","sentences":[6,7,8],"question":"...","steps":["...","...","..."]}
-{"type":"fix","concept":"...","sentences":[9],"question":"...","answer":"...","wrong":["...","...","..."]}
+{"type":"mcq","concept":"...","question":"...","answer":"...","options":["...","...","...","..."],"sentences":[4]}
+{"type":"match","concept":"...","question":"...","pairs":[{"term":"...","meaning":"..."}],"sentences":[2,3,5]}
+{"type":"order","concept":"...","question":"...","steps":["...","...","..."],"sentences":[6,7,8]}
+{"type":"fix","concept":"...","question":"...","answer":"...","options":["...","...","...","..."],"sentences":[9]}
 match: 3 to 5 terms that the notes define, each meaning under 8 words and without its term.
 order: 3 to 7 steps in the sequence that the notes give, without numbers or dates.
-fix: "answer" is a key term copied from the sentence, each of "wrong" would make it false, and "question" says "Find the mistake".`;
+fix: "answer" is a key term copied from the sentence, each other option would make it false, and "question" says "Find the mistake".`;
 
 const TOKENS_A_QUESTION = 140;
 const MOST_ALREADY_ASKED = 8;

@@ -9,7 +9,7 @@ type Writing = {
   alreadyAsked?: string[];
   count: number;
 };
-type Check = { passage: string[]; question: string; terms?: string[]; options: Record<string, string> };
+type Check = { passage: string[]; question: string; terms?: string[]; options: string[] };
 
 const longWordsOf = (text: string) => text.match(/(?<![\p{L}'’-])\p{L}{5,}(?![\p{L}'’-])/gu) ?? [];
 
@@ -29,7 +29,14 @@ function* gapFills(concept: Writing['concepts'][number], asked: Writing, gate: R
       .slice(0, 3);
     const payload = { prompt: question, options: [answer, ...wrong], answer: 0 };
     if (gate({ type: 'mcq', concept: concept.title, topic: null, source: { quote: text, page: 1 }, payload }).ok) {
-      yield { type: 'mcq', concept: concept.title, sentences: [Number(number)], question, answer, wrong };
+      yield {
+        type: 'mcq',
+        concept: concept.title,
+        sentences: [Number(number)],
+        question,
+        answer,
+        options: payload.options,
+      };
     }
   }
 }
@@ -46,7 +53,7 @@ function soundItems(asked: Writing, count: number): object[] {
   return rounds.flat().slice(0, count);
 }
 
-const SPOILERS = [{ wrong: ['only one'] }, { type: 'essay' }, { answer: null }];
+const SPOILERS = [{ options: ['only one'] }, { type: 'essay' }, { answer: null }];
 
 /** As many items as were asked for, the malformed ones among the rest. */
 export function writeItems(asked: Writing, malformed: number): object[] {
@@ -59,17 +66,15 @@ export function writeItems(asked: Writing, malformed: number): object[] {
 
 /** Reads the answer off the passage: the option that completes a sentence, shares one with its term, or comes next. */
 export function answerCheck(kind: string, { passage, question, terms = [], options }: Check): string[] {
-  const lettered = Object.entries(options);
-  const lettersWhere = (test: (option: string) => boolean) =>
-    lettered.flatMap(([letter, option]) => (test(option) ? [letter] : []));
   const whole = passage.join(' ');
   if (kind === 'order') {
     const placeOf = (step: string) => whole.toLowerCase().indexOf(step.toLowerCase());
-    return lettered.sort(([, a], [, b]) => placeOf(a) - placeOf(b)).map(([letter]) => letter);
+    return [...options].sort((a, b) => placeOf(a) - placeOf(b));
   }
   const together = (one: string, other: string) =>
     passage.some((text) => holdsPhrase(text, one) && holdsPhrase(text, other));
-  if (kind === 'match') return terms.flatMap((term) => lettersWhere((meaning) => together(term, meaning)).slice(0, 1));
+  if (kind === 'match')
+    return terms.flatMap((term) => options.filter((meaning) => together(term, meaning)).slice(0, 1));
   const completes = (option: string) =>
     question.includes(BLANK)
       ? holdsPhrase(
@@ -77,5 +82,5 @@ export function answerCheck(kind: string, { passage, question, terms = [], optio
           question.replace(BLANK, () => option),
         )
       : holdsPhrase(whole, option);
-  return [...lettersWhere(completes), ...lettersWhere((option) => option === NONE_OF_THESE)].slice(0, 1);
+  return [options.find(completes) ?? NONE_OF_THESE];
 }
