@@ -67,7 +67,7 @@ export async function modelDrafts(
     const { draft } = candidate;
     const siblings = drafts.filter(({ concept }) => titleKey(concept) === titleKey(draft.concept));
     if (siblings.length >= PER_CONCEPT) return drop('its concept has enough questions');
-    const unsupported = supportFault(draft);
+    const unsupported = supportFault(draft, passage);
     if (unsupported) return drop(unsupported);
     const verdict = gate(draft);
     const fault = verdict.ok ? await blindFault(model, candidate, passage, options) : verdict.reason;
