@@ -15,6 +15,7 @@ describe('a run', () => {
     const progress = [];
     const questions = await runModel(model, material, { onProgress: (...step) => progress.push(step) });
     expect(byModel(questions)).toHaveLength(9);
+    expect(questions).toHaveLength(9);
     expect(conceptsOf(questions)).toEqual(conceptsOf(material.bank.questions));
     expect(progress).toEqual(Array.from({ length: 13 }, (_, done) => [done, 12]));
   });
