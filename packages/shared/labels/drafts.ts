@@ -31,7 +31,7 @@ export function labelDrafts(figures: Figure[], pages: NotePage[]): DraftOf<'labe
       const named = subject.title && subject.title.length <= 120 && !givesAway(subject.title);
       return {
         type: 'label' as const,
-        concept: (subject.title ?? `Diagram with ${pins[0]?.label} and ${pins[1]?.label}`).slice(0, LIMITS.titleChars),
+        concept: (subject.title ?? `Diagram: ${pins[0]?.label}, ${pins[1]?.label}…`).slice(0, LIMITS.titleChars),
         topic: subject.topic?.slice(0, LIMITS.titleChars) ?? null,
         source: { quote: quoteFor(labels, page), page: figure.page },
         image: figure.image,

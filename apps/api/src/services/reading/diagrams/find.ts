@@ -25,6 +25,8 @@ type Cluster = Rect & { drawings: Drawing[] };
 
 const LEAST_LABELS = 3;
 const CAPTION = /^(fig(ure|ura)?|table|abb(ildung)?)\.? ?\d/i;
+/** Marks a clipping from a paper or a web page. */
+const CITATION = /www\.|https?:|\bdoi\b|journal/i;
 const isWorded = (note: Note) => /\p{L}{3}|\p{Lo}{2}/u.test(note.text) && !note.text.endsWith(':');
 const isNumber = (note: Note) => /^[-−\d.,% ]+$/.test(note.text);
 const lengthOf = (notes: Note[]) => sum(notes.map((note) => note.text.length));
@@ -76,7 +78,8 @@ export function separateDiagrams(sheet: Sheet, drawings: Drawing[]): { sheet: Sh
       note.runs.every((run) => run.words.every((word) => !word.unsure)) &&
       !(hasCapitals && /^\p{Ll}+\b/u.test(note.text));
     const labels = near.filter((note) => isWorded(note) && isClear(note) && !inView.includes(note.text.toLowerCase()));
-    if (!isChart && labels.length >= 2 && near.filter(isWorded).length >= LEAST_LABELS)
+    const isClipping = near.filter((note) => CITATION.test(note.text)).length >= near.length / 4;
+    if (!isChart && !isClipping && labels.length >= 2 && near.filter(isWorded).length >= LEAST_LABELS)
       diagrams.push({
         frame,
         labels: labels.map(({ left, top, right, bottom, text }) => ({ left, top, right, bottom, text })),

@@ -94,3 +94,17 @@ export function slicesOf(blob: Blob, { ids, width }: BlobMap): Blob[] {
     return { ...blob, left, right, top, bottom, area: blob.area / count };
   });
 }
+
+/** The ids of blobs that are nearly all level and upright strokes, as the borders of a table are even when bent. */
+export function griddedBlobs({ ids, ink, blobs, width, height }: BlobMap, reach: number): Set<number> {
+  const straight = new Int32Array(blobs.length + 1);
+  const [across, down] = [Math.round(reach), Math.round(reach) * width];
+  for (let at = 0; at < width * height; at++) {
+    const id = ids[at];
+    if (!id) continue;
+    const isLevel = ink[at - across] || ink[at + across];
+    const isUpright = ink[at - down] || ink[at + down];
+    if (!isLevel !== !isUpright) straight[id] = (straight[id] ?? 0) + 1;
+  }
+  return new Set(blobs.filter((blob) => (straight[blob.id] ?? 0) > blob.area * 0.8).map((blob) => blob.id));
+}

@@ -33,7 +33,7 @@ function withoutScraps(words: ReadWord[]): ReadWord[] {
   const kept = words.slice(
     Math.max(
       0,
-      words.findIndex((word) => !isScrap(word)),
+      words.findIndex((word) => !isScrap(word) && !/^[.,]$/.test(word.text)),
     ),
     words.findLastIndex((word) => !isScrap(word)) + 1,
   );

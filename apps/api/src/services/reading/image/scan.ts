@@ -1,12 +1,14 @@
-import { areaOf, heightOf, shareInside, widthOf, type Rect } from '../geometry';
+import { shareInside, widthOf } from '../geometry';
 import type { Drawing } from '../pdf/drawings';
 import type { Raster } from '../pdf/render';
 import { runOf, type Run } from '../sheet';
 import { median } from '../statistics';
 import type { BlobMap } from './blobs';
+import { isOnPaper } from './desk';
 import { lightShare, negative } from './ink';
 import { languageOf, type Language } from './language';
 import { confidenceOf, lettersIn, readLine, withoutAttachments, type ReadLine, type SeenWord } from './read-line';
+import { drawingsOf } from './shapes';
 import { findTextLines, type TextLine } from './text-lines';
 import { mapOf, surveyUpright } from './upright';
 
@@ -41,6 +43,18 @@ export async function scanImage(source: Raster, expected: Expected): Promise<Sca
     return { angle, width, height, runs: [], lines: [], drawings: [], verdict: 'blank' };
   const language = languageOf(sample.flatMap(({ words }) => words.map((word) => word.text)));
   let read = await readAll(lines, map, language, language === 'eng' ? sample : []);
+  const onPaper = isOnPaper(
+    grey,
+    read.filter(isCertain).map(({ line }) => line),
+  );
+  // A shadow can pass for the desk, so what reads well is kept wherever it is.
+  read = read.filter(
+    (one) =>
+      onPaper(one.line) ||
+      isCertain(one) ||
+      (isSure(one) && one.words.length > 1 && clutterAround(one.line, map) < 0.1) ||
+      (one.line.letters.length > 24 && one.confidence > 60),
+  );
 
   // Slides and diagrams often have both: dark words on the page, and light ones in filled boxes.
   if (Math.min(light, 1 - light) > 0.06 && lettersIn(read.filter(isSure).flatMap(({ words }) => words)) < 900) {
@@ -56,7 +70,7 @@ export async function scanImage(source: Raster, expected: Expected): Promise<Sca
         other,
         language,
       )
-    ).filter(isSure);
+    ).filter(isCertain);
     read = [...read.filter((one) => !found.some(({ line }) => shareInside(one.line, line) > 0.5)), ...found];
   }
 
@@ -65,14 +79,15 @@ export async function scanImage(source: Raster, expected: Expected): Promise<Sca
   );
   const verdict = verdictOn(read, writing);
   const kept = verdict === 'blank' ? [] : read.filter((one) => isWorthKeeping(one, writing.includes(one), verdict));
+  const textLines = kept.map(({ line }) => line);
   return {
     angle,
     width,
     height,
     verdict,
     runs: runsOf(kept),
-    lines: kept.map(({ line }) => line),
-    drawings: drawingsOf(map, kept),
+    lines: textLines,
+    drawings: drawingsOf(map, textLines).filter(onPaper),
   };
 }
 
@@ -93,6 +108,7 @@ async function readAll(
   return read;
 }
 
+const isCertain = (one: ReadLine) => isSure(one) && one.confidence >= 86 && lettersIn(one.words) > 3;
 const isSure = ({ confidence, words }: ReadLine) =>
   confidence >= SURE && words.some((word) => /\p{L}{3}/u.test(word.text));
 
@@ -153,21 +169,4 @@ function runsOf(read: ReadLine[]): Run[] {
       : [];
     return runOf([...bullet, ...kept]);
   });
-}
-
-/** The sizeable ink that is not text. */
-function drawingsOf({ blobs }: BlobMap, read: ReadLine[]): Drawing[] {
-  const rise = median(read.map(({ line }) => line.rise));
-  const isText = (blob: Rect) => read.some(({ line }) => shareInside(blob, line) > 0.8);
-  return blobs
-    .filter((blob) => Math.max(widthOf(blob), heightOf(blob)) > rise * 1.2 && !isText(blob))
-    .sort((a, b) => areaOf(b) - areaOf(a))
-    .slice(0, 1000)
-    .map(({ left, top, right, bottom }) => ({
-      left,
-      top,
-      right,
-      bottom,
-      kind: Math.min(right - left, bottom - top) < rise * 0.5 ? 'rule' : 'shape',
-    }));
 }

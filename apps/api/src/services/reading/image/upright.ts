@@ -1,5 +1,6 @@
 import { widthOf } from '../geometry';
 import type { Raster } from '../pdf/render';
+import { median } from '../statistics';
 import { findBlobs, runsDownwards, type BlobMap } from './blobs';
 import { imageOf, rasterOf } from './decode';
 import { findInk } from './ink';
@@ -23,7 +24,12 @@ const HARMLESS_SKEW = 1;
 
 export async function turned(raster: Raster, angle: number): Promise<Raster> {
   if (!angle) return raster;
-  const image = imageOf(raster).rotate(angle, { background: 'white' });
+  // The corners that turning adds take the colour of the border, so that they make no edges of their own.
+  const { data, width, height, channels } = raster;
+  const border = Array.from({ length: height }, (_, y) => [y * width, y * width + width - 1]).flat();
+  const level = (channel: number) =>
+    median(border.map((at) => data[at * channels + Math.min(channel, channels - 1)] ?? 255));
+  const image = imageOf(raster).rotate(angle, { background: { r: level(0), g: level(1), b: level(2) } });
   return rasterOf(raster.channels === 1 ? image.toColourspace('b-w') : image);
 }
 

@@ -3,7 +3,7 @@ import { isSlide, type Sheet } from '../sheet';
 import { blocksOf, type Block, type PageBlocks } from './blocks';
 import { withoutGarble } from './maths';
 import { SENTENCE_END, STARTS_LOW } from './paragraphs';
-import { UNSPACED_SCRIPT, type Joiner } from './wording';
+import type { Joiner } from './wording';
 
 /** Writes each page as light Markdown. */
 export function composePages(sheets: Sheet[]): NotePage[] {
@@ -29,7 +29,7 @@ function joinAcrossBreaks(pages: PageBlocks[], join: Joiner): void {
       if (
         open &&
         block.kind === 'text' &&
-        (STARTS_LOW.test(block.text) || UNSPACED_SCRIPT.test(block.text[0] ?? '')) &&
+        STARTS_LOW.test(block.text) &&
         (block.opensColumn || open.sheet !== sheet || isFloating(blocks[blocks.indexOf(block) - 1] ?? block, sheet))
       ) {
         const cut = open.sheet === sheet ? -1 : block.text.search(/(?<=[.!?]) \p{Lu}|(?<=。)/u);

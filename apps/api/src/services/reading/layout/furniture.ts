@@ -73,6 +73,7 @@ function repeatedRuns(candidates: Candidate[], pageCount: number): Set<Run> {
     if (alike.length < least || alike.length > pageCount * 4) continue;
     const usual = commonest(alike, ({ run }) => run.text);
     const isConstant = alike.filter(({ run }) => run.text === usual).length > alike.length / 2;
+    if (!isConstant && !countsPages(alike)) continue;
     for (const one of alike) {
       // "Question 1", "Question 2" at the top of each page are headings.
       if (
@@ -90,4 +91,14 @@ function repeatedRuns(candidates: Candidate[], pageCount: number): Set<Run> {
     }
   }
   return repeated;
+}
+
+/** Whether a number in the runs rises with the page, or is one of so many. */
+function countsPages(alike: Candidate[]): boolean {
+  if (alike.every(({ run }) => /\d ?\/ ?\d/.test(run.text))) return true;
+  const offsets = alike.flatMap(({ run, sheet }) =>
+    [...new Set(run.text.match(/\d+/g))].map((number) => Number(number) - sheet.number),
+  );
+  const usual = commonest(offsets, (offset) => offset);
+  return offsets.filter((offset) => offset === usual).length >= Math.max(2, alike.length * 0.6);
 }

@@ -1,6 +1,6 @@
 import { isBold, isSlide, type Sheet } from '../sheet';
 import { isFormula } from './maths';
-import { STARTS_LOW, type Paragraph } from './paragraphs';
+import type { Paragraph } from './paragraphs';
 
 const SECTION_NUMBER = /^\d{1,2}((?:\.\d{1,2})+)\.? \p{Lu}/u;
 const NOT_A_HEADING = /^(fig(ure)?|table|source|note)\b\.? ?[\d:]|[,;]$|\.{4}|(\. ){3}|@|https?:/i;
@@ -15,12 +15,7 @@ export function prominenceOf(
   const text = lines.map((line) => line.text).join(' ');
   const words = text.split(' ').length;
   if (isCode || lines.length > 3 || text.length > 160 || marker?.markdown === '- ') return null;
-  if (
-    !/\p{L}{2}/u.test(text) ||
-    NOT_A_HEADING.test(text) ||
-    isFormula(text) ||
-    (STARTS_LOW.test(text) && !/^\p{Ll}\p{Lu}/u.test(text))
-  )
+  if (!/\p{L}{2}/u.test(text) || NOT_A_HEADING.test(text) || isFormula(text) || /^\p{Ll}(?!\p{Lu})/u.test(text))
     return null;
   const size = lines[0].size / em;
   const bold = lines.every(isBold);
@@ -35,7 +30,7 @@ export function prominenceOf(
       !next.lines.every(isBold)
       ? 0
       : null;
-  if (size >= (sheet.measured ? 1.3 : 1.14) && !isSentence && words <= 20)
+  if (size >= (sheet.measured ? 1.3 : 1.14) && (!isSentence || (bold && /^\d/.test(text))) && words <= 20)
     return sheet.measured ? (size > 1.6 ? 1.7 : 1.3) : Math.round(size * 20) / 20;
   if (size < 0.85 || words > 12 || isSentence || (marker && next?.marker?.markdown.match(/^\d/))) return null;
   if (bold || (depth && !/\d$/.test(text))) return (sheet.measured ? 1 : Math.round(size * 20) / 20) - depth / 100;

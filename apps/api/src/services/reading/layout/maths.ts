@@ -2,6 +2,8 @@ import { UNREADABLE, type Run } from '../sheet';
 import { splitWhere } from '../statistics';
 
 const SIGN = /[=≈≤≥≠∼∝∑∏∫√∂∇±×−+<>\ufffd\p{sc=Greek}]|[_^]\S|^\(\d+(\.\d+)?[a-z]?\)$/u;
+/** Plain text cannot show the limits of a sum, or how far a root reaches. */
+const GARBLE = /[∑∏∫\ufffd]|√(?![\d(])|[_^]\([!"#$%&]+\)/;
 const NOT_PROSE = /[_^](\(.*?\)|\w+)|\b(sin|cos|tan|log|exp|lim|max|min|det|var|cov)\b/gi;
 const proseIn = (text: string) =>
   (text.replace(NOT_PROSE, ' ').match(/\p{sc=Latin}{3,}|[^\P{L}\p{sc=Latin}\p{sc=Greek}]|\p{sc=Greek}{4}/gu) ?? [])
@@ -12,6 +14,7 @@ export const isFormula = (text: string): boolean => SIGN.test(text) && proseIn(t
 
 /** A formula that plain text states truly: one line, with something on both sides of its sign. */
 const isWhole = (text: string) =>
+  text.length > 3 &&
   /[^\s=]\s?[=≈≤≥≠<>→∼]\s?[^\s=]/.test(text) &&
   !/[∑∏∫√\ufffd]|[=+−×] ?(\(\d+\))?$/.test(text) &&
   text.split('(').length === text.split(')').length;
@@ -58,10 +61,10 @@ export function withoutGarble(text: string): string {
     (SIGN.test(text) || !/\p{L}{2}|\p{Lu}\d|\d{2}/u.test(text))
   )
     return '';
-  if (!text.includes(UNREADABLE)) return text;
+  if (!GARBLE.test(text)) return text;
   const kept = text
     .split(/(?<=[.!?]\**) (?=\**\p{Lu})|(?<=[。！？])/u)
-    .filter((sentence) => !sentence.includes(UNREADABLE))
+    .filter((sentence) => !GARBLE.test(sentence))
     .join(' ');
   return kept.split('**').length % 2 ? kept : kept.replaceAll('**', '');
 }

@@ -2,13 +2,15 @@ import { widthOf } from '../geometry';
 import { isBold, type Run, type Sheet } from '../sheet';
 import { quantile, splitWhere } from '../statistics';
 import { markerOf, type Marker } from './markers';
+import { UNSPACED_SCRIPT } from './wording';
 
 export type Paragraph = { lines: [Run, ...Run[]]; marker: Marker | null; isCode: boolean };
 /** What is usual in the document. `pitch` is the distance between wrapped lines, in ems. */
 export type Habits = { size: number; pitch: number; isTyped: boolean };
 
 export const SENTENCE_END = /[.!?:。！？：]["'”’)\]]*[⁰¹²³⁴⁵⁶⁷⁸⁹]*$/;
-export const STARTS_LOW = /^[("“‘]?\p{Ll}/u;
+/** Starts with a small letter, or in a script that has no capitals. */
+export const STARTS_LOW = /^[("“‘]?[\p{Ll}\p{Lo}]/u;
 const OPEN_END = /([,–—/&]|\p{L}-|\b(the|an?|of|and|or|to|in|by|for|with|that|which|is|are|from|as|at|on))$/u;
 /** Superscripts and subscripts push lines apart. */
 const SCRIPT = /[²³¹\u2070-\u208e^_]/;
@@ -53,8 +55,11 @@ export function paragraphsOf(lines: Run[], habits: Habits, { measured }: Sheet):
       near.map((other) => other.right),
       0.85,
     );
-    const room = (edge - above.right - widthOf(line.words[0] ?? line)) / em;
-    const runsOn = !SENTENCE_END.test(above.text) && (STARTS_LOW.test(line.text) || OPEN_END.test(above.text));
+    const firstWord = UNSPACED_SCRIPT.test(line.text[0] ?? '') ? em : widthOf(line.words[0] ?? line);
+    const room = (edge - above.right - firstWord) / em;
+    const runsOn =
+      !SENTENCE_END.test(above.text) &&
+      ((STARTS_LOW.test(line.text) && (room < 1.2 || !/^\p{Lo}/u.test(line.text))) || OPEN_END.test(above.text));
     const step = { line, above, first, near, em, room, runsOn, wasFull: room < 1.2 && widthOf(above) > em * 7 };
 
     if (isCode(line) && isCode(above)) return false;

@@ -19,9 +19,9 @@ export const isRuledBetween = (above: Band, below: Band, x: number, rules: reado
 /** The table that starts at the first band, and the number of bands that it takes. */
 export function tableAt(bands: Band[], rules: readonly Rect[], em: number): { table: Table; taken: number } | null {
   const { body, columns } = alignedBands(bands, em);
-  const last = columns.at(-1);
-  if (!last || columns.length < 2 || body.length < 2) return null;
-  const isRuled = (band: Band, above: Band) => isRuledBetween(above, band, (last.left + last.right) / 2, rules);
+  if (columns.length < 2 || body.length < 2) return null;
+  const isRuled = (band: Band, above: Band) =>
+    columns.every(({ left, right }) => isRuledBetween(above, band, (left + right) / 2, rules));
   const sections = splitWhere(body, isRuled);
   const cellsOf = (row: Band[]) =>
     columns.map(({ left, right }) =>
@@ -29,10 +29,13 @@ export function tableAt(bands: Band[], rules: readonly Rect[], em: number): { ta
     );
   // With a line under the header alone, rows are told apart as if there were no lines.
   const isGrid = sections.length >= 3 && sections.every((section) => section.length <= Math.max(5, body.length / 2));
+  const header: Band[] =
+    sections.length > 1 && sections[0] && sections[0].length <= Math.min(3, body.length / 2) ? sections[0] : [];
   const tightest = Math.min(...body.slice(1).map((band, index) => band.top - (body[index]?.bottom ?? 0)));
   const rows = isGrid
     ? sections
     : splitWhere(body, (band, above, [top = above]) => {
+        if (header.includes(band)) return false;
         if (isRuled(band, above) || band.top - above.bottom > tightest + em * 0.25) return true;
         const [first, ...rest] = cellsOf([band]);
         const others = rest.flat();

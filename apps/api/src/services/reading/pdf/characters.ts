@@ -89,5 +89,6 @@ export function joinMarks(word: string): string {
     .replace(/\0(.)(.)/gu, (_, accent: string, letter: string) => `${letter === 'ı' ? 'i' : letter}${accent}`)
     .replace(/\u0338([=∈⊂⊆≡|<>])/g, '$1\u0338')
     .replace('↦→', '↦')
+    .replace(/[ˆ˜¯ˇ]/g, UNREADABLE)
     .normalize('NFC');
 }

@@ -7,13 +7,13 @@ import { collapseSteps } from '../layout/slides';
 import { refusals } from '../refusal';
 import { UNREADABLE, type Sheet } from '../sheet';
 import { shareOf } from '../statistics';
-import { readDrawings, rulesOf } from './drawings';
+import { rulesOf } from './drawings';
 import { withDocument, withPage, type Engine } from './engine';
 import { separateFigures, type FigureRequest, type PdfPage } from './figures';
 import { mendLigatures } from './ligatures';
 import { splitAtRules, withDrawnBullets } from './marks';
 
-import { readRuns } from './words';
+import { readContent } from './words';
 
 /** An `illustration` is a picture among slides of text: it is worth reading, but not worth a review. */
 export type ScanRequest = { page: number; illustration: boolean };
@@ -43,8 +43,7 @@ function readPages(engine: Engine, document: number): PdfPage[] {
   if (pageCount > LIMITS.pages) throw refusals.tooManyPages(pageCount);
   return Array.from({ length: pageCount }, (_, index) =>
     withPage(engine, document, index + 1, (page) => {
-      const { runs: bare, view } = readRuns(engine, page);
-      const drawings = readDrawings(engine, page, view);
+      const { runs: bare, drawings, view } = readContent(engine, page);
       const runs = withDrawnBullets(splitAtRules(bare, drawings), drawings);
       const { width, height, turns } = view;
       const rules = rulesOf(drawings, view);

@@ -1,8 +1,9 @@
-import type { Rect } from '../geometry';
+import { wholeOf, type Rect } from '../geometry';
 import { UNSPACED_SCRIPT } from '../layout/wording';
 import { runOf, UNREADABLE, WIDE_GAP, type Run, type Word } from '../sheet';
 import { commonest, splitWhere } from '../statistics';
 import { characterOf, faceOf, joinMarks, scriptOf, type Face } from './characters';
+import { readObjects, type Drawing } from './drawings';
 import { combine, mapRect, OUT_BYTES, readMatrix, viewOf, type Engine, type View } from './engine';
 
 /** What all the characters of one text object share. `turns` is null for slanting text. */
@@ -17,36 +18,40 @@ const isSpace = (code: number) =>
   code === 9 ||
   code === 0xa0 ||
   (code >= 0x2000 && code <= 0x200a) ||
+  code === 0x2028 ||
+  code === 0x2029 ||
   code === 0x202f ||
   code === 0x3000;
 
-/** The page's visible words, with the page turned so that most of them are upright. */
-export function readRuns(engine: Engine, page: number): { runs: Run[]; view: View } {
+/** The page's visible words and drawings, with the page turned so that most of the words are upright. */
+export function readContent(engine: Engine, page: number): { runs: Run[]; drawings: Drawing[]; view: View } {
   const textPage = engine.call.FPDFText_LoadPage(page);
+  const readTurned = (turns: number) => {
+    const view = viewOf(engine, page, turns);
+    const { drawings, windows } = readObjects(engine, page, view);
+    return { view, drawings, pieces: readPieces(engine, textPage, view, windows) };
+  };
   try {
-    let view = viewOf(engine, page, 0);
-    let pieces = readPieces(engine, textPage, view);
+    const asShown = readTurned(0);
     const turns = commonest(
-      pieces,
+      asShown.pieces,
       (piece) => piece.style.turns,
       (piece) => piece.text.length,
     );
-    if (turns) {
-      view = viewOf(engine, page, turns);
-      pieces = readPieces(engine, textPage, view);
-    }
-    return { runs: joinPieces(pieces.filter((piece) => piece.style.turns === 0)), view };
+    const { view, drawings, pieces } = turns ? readTurned(turns) : asShown;
+    return { runs: joinPieces(pieces.filter((piece) => piece.style.turns === 0)), drawings, view };
   } finally {
     engine.call.FPDFText_ClosePage(textPage);
   }
 }
 
 function styleReader(engine: Engine, textPage: number, view: View) {
-  const { call, out, double, wrapped } = engine;
+  const { call, out, double } = engine;
   const faces = new Map<number, Face>();
   const faceAt = (font: number) => {
-    const fits = call.FPDFFont_GetBaseFontName(font, out, OUT_BYTES) <= OUT_BYTES;
-    const face = faceOf(fits ? wrapped.pdfium.UTF8ToString(out) : '', Math.max(0, call.FPDFFont_GetFlags(font)));
+    const length = call.FPDFFont_GetBaseFontName(font, out, OUT_BYTES);
+    const name = Buffer.from(call.memory.buffer, out, length <= OUT_BYTES ? length : 0).toString('latin1');
+    const face = faceOf(name, Math.max(0, call.FPDFFont_GetFlags(font)));
     faces.set(font, face);
     return face;
   };
@@ -66,7 +71,7 @@ function styleReader(engine: Engine, textPage: number, view: View) {
   };
 }
 
-function readPieces(engine: Engine, textPage: number, view: View): Piece[] {
+function readPieces(engine: Engine, textPage: number, view: View, windows: Map<number, Rect>): Piece[] {
   const { call, out, float } = engine;
   const { FPDFText_GetUnicode: codeAt, FPDFText_GetTextObject: objectAt, FPDFText_GetLooseCharBox: measure } = call;
   const styleAt = styleReader(engine, textPage, view);
@@ -74,6 +79,7 @@ function readPieces(engine: Engine, textPage: number, view: View): Piece[] {
     measure(textPage, index, out);
     return mapRect(view.matrix, float(0), float(1), float(2), float(3));
   };
+  const wholePage = wholeOf(view);
   const pieces: Piece[] = [];
   const count = call.FPDFText_CountChars(textPage);
   let style: Style | undefined;
@@ -98,10 +104,12 @@ function readPieces(engine: Engine, textPage: number, view: View): Piece[] {
     const last = boxAt(--index);
     const [left, right] = [Math.min(first.left, last.left), Math.max(first.right, last.right)];
     // Unnamed bitmap fonts report no usable size.
-    const size = style.size > 1.5 ? style.size : Math.round((style.size = Math.round(first.bottom - first.top)));
+    const size = style.size > 1.5 ? style.size : (style.size = Math.round(first.bottom - first.top));
     const [top, bottom] = [style.baseline - size * 0.78, style.baseline + size * 0.22];
-    const onPage = right > 0 && left < view.width && bottom > 0 && top < view.height;
-    if (text && onPage && size > 1.5) pieces.push({ left, top, right, bottom, text, style, spaced });
+    const window = windows.get(object) ?? wholePage;
+    const middle = (top + bottom) / 2;
+    const shows = right > window.left && left < window.right && middle > window.top && middle < window.bottom;
+    if (text && shows && size > 1.5) pieces.push({ left, top, right, bottom, text, style, spaced });
     spaced = false;
   }
   return pieces;
