@@ -109,7 +109,9 @@ function isDiagram(cluster: Cluster, drawn: Drawing[], near: Note[], em: number)
   const isLarge = (drawing: Drawing) => Math.max(widthOf(drawing), heightOf(drawing)) > em * 2;
   const hasLines = cluster.drawings.some((drawing) => isLarge(drawing) && !holdsText(drawing));
   return (
-    (pictures.length > 0 || (bare.length >= 2 && hasLines) || drawn.filter(isLarge).length > near.length) &&
+    (pictures.length > 0 ||
+      (bare.length >= Math.max(2, near.length / 3) && hasLines) ||
+      drawn.filter(isLarge).length > near.length) &&
     near.filter(isPointedAt).length >= LEAST_LABELS
   );
 }

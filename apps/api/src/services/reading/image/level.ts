@@ -1,7 +1,7 @@
 import { centreX } from '../geometry';
 import { runOf, type Run } from '../sheet';
 import { median } from '../statistics';
-import type { TextLine } from './text-lines';
+import { slopeOf, type TextLine } from './text-lines';
 
 const GRID = 24;
 
@@ -25,16 +25,19 @@ export function levelled(runs: Run[], lines: TextLine[], width: number): Run[] {
   });
 }
 
-/** The slope of the text at any point, from the long lines around it. */
+/** The slope of the text at any point, from the lines around it. */
 function slopesOf(lines: TextLine[], cell: number): (x: number, y: number) => number {
   const samples = lines
-    .filter((line) => line.letters.length >= 15)
-    .flatMap(({ left, right, baseline }) =>
-      Array.from({ length: Math.floor((right - left) / cell) }, (_, index) => {
+    .filter((line) => line.letters.length >= 7)
+    .flatMap((line) => {
+      const { left, right, baseline } = line;
+      // A short line's baseline is held level, so its letters say more.
+      if (line.letters.length < 15) return { x: centreX(line) / cell, y: line.bottom / cell, slope: slopeOf(line) };
+      return Array.from({ length: Math.floor((right - left) / cell) }, (_, index) => {
         const x = left + index * cell;
         return { x: x / cell + 0.5, y: baseline(x) / cell, slope: (baseline(x + cell) - baseline(x)) / cell };
-      }),
-    );
+      });
+    });
   const known = new Map<number, number>();
   const atCorner = (column: number, row: number) => {
     const key = row * GRID * 2 + column;

@@ -11,7 +11,11 @@ export function drawingsOf(map: BlobMap, lines: TextLine[]): Drawing[] {
   const rise = median(lines.map((line) => line.rise));
   const gridded = griddedBlobs(map, rise * 0.6);
   const kindOf = (blob: Blob) =>
-    Math.min(widthOf(blob), heightOf(blob)) < rise * 0.5 ? 'rule' : gridded.has(blob.id) ? 'box' : 'shape';
+    Math.min(widthOf(blob), heightOf(blob)) < Math.max(rise * 0.5, Math.max(widthOf(blob), heightOf(blob)) / 12)
+      ? 'rule'
+      : gridded.has(blob.id)
+        ? 'box'
+        : 'shape';
   return map.blobs
     .filter(
       (blob) =>

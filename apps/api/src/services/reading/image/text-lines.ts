@@ -211,8 +211,15 @@ export function skewOf(lines: TextLine[]): number {
     .filter((line) => line.letters.length >= 5)
     .sort((a, b) => b.letters.length - a.letters.length)
     .slice(0, 25);
-  const angles = long.map(
-    (line) => (Math.atan2(line.baseline(line.right) - line.baseline(line.left), widthOf(line)) * 180) / Math.PI,
-  );
+  const angles = long.map((line) => (Math.atan(slopeOf(line)) * 180) / Math.PI);
   return angles.length >= 3 ? median(angles) : 0;
+}
+
+/** The middle slope between the feet of distant letters, which descenders do not sway. */
+export function slopeOf({ letters }: TextLine): number {
+  const apart = Math.ceil(letters.length / 3);
+  const slopes = letters.flatMap((from, index) =>
+    letters.slice(index + apart).map((to) => (to.bottom - from.bottom) / (centreX(to) - centreX(from) || 1)),
+  );
+  return median(slopes);
 }

@@ -73,7 +73,7 @@ export function diagramPage(labels = DIAGRAM_LABELS, title = 'The animal cell'):
     `${colour} rg ${x - a} ${y} m ${x - a} ${y + b} ${x + a} ${y + b} ${x + a} ${y} c ${x + a} ${y - b} ${x - a} ${y - b} ${x - a} ${y} c B 0 g\n`;
   const parts = labels.map((label, index) => {
     const y = 340 - Math.floor(index / 2) * 85;
-    const [textX, from, to] = index % 2 ? [510, 502, 365] : [20, 150, 295];
+    const [textX, from, to] = index % 2 ? [510, 502, 365] : [20, 28 + (label.split('\n')[0]?.length ?? 0) * 8.6, 295];
     const lines = label.split('\n').map((line, at) => drawText(line, textX, y - 5 - at * 19, 16));
     const partY = 230 + (y - 230) * 0.7;
     return `${oval(to, partY, 22, 18, '0.9 0.5 0.4')}${from} ${y} m ${to} ${partY} l S\n${lines.join('')}`;
