@@ -1,5 +1,5 @@
-import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { seededRandom } from '../basics';
 import { draftSchema } from '../schemas';
 import { labelDrafts } from '.';
 
@@ -54,25 +54,23 @@ describe('label questions', () => {
   });
 
   it('always gives valid questions whose masks cover their labels and whose pins are a thumb apart', () => {
-    const place = fc.integer({ min: 0, max: 90 }).map((percent) => percent / 100);
-    fc.assert(
-      fc.property(fc.array(fc.record({ x: place, y: place }), { maxLength: 26 }), (places) => {
-        const labels = places.map((corner, at) => ({
-          text: `Part ${String.fromCharCode(65 + at)}`,
-          box: { ...corner, width: 0.1, height: 0.05 },
-        }));
-        for (const draft of labelDrafts([{ page: 1, image, labels }], [])) {
-          expect(draftSchema.safeParse(draft).success).toBe(true);
-          draft.payload.pins.forEach(({ label, x, y, mask }, at, pins) => {
-            const { box } = labels.find(({ text }) => text === label)!;
-            expect(mask.x <= box.x && mask.x + mask.width >= box.x + box.width - 1e-9).toBe(true);
-            expect(mask.y <= box.y && mask.y + mask.height >= box.y + box.height - 1e-9).toBe(true);
-            for (const other of pins.slice(0, at))
-              expect(Math.hypot(other.x - x, (other.y - y) * 0.8) * 328).toBeGreaterThanOrEqual(44 - 1e-9);
-          });
-        }
-      }),
-      { seed: 6 },
-    );
+    const random = seededRandom(6);
+    for (let round = 0; round < 100; round++) {
+      const places = Array.from({ length: round % 27 }, () => ({ x: random() * 0.9, y: random() * 0.9 }));
+      const labels = places.map((corner, at) => ({
+        text: `Part ${String.fromCharCode(65 + at)}`,
+        box: { ...corner, width: 0.1, height: 0.05 },
+      }));
+      for (const draft of labelDrafts([{ page: 1, image, labels }], [])) {
+        expect(draftSchema.safeParse(draft).success).toBe(true);
+        draft.payload.pins.forEach(({ label, x, y, mask }, at, pins) => {
+          const { box } = labels.find(({ text }) => text === label)!;
+          expect(mask.x <= box.x && mask.x + mask.width >= box.x + box.width - 1e-9).toBe(true);
+          expect(mask.y <= box.y && mask.y + mask.height >= box.y + box.height - 1e-9).toBe(true);
+          for (const other of pins.slice(0, at))
+            expect(Math.hypot(other.x - x, (other.y - y) * 0.8) * 328).toBeGreaterThanOrEqual(44 - 1e-9);
+        });
+      }
+    }
   });
 });

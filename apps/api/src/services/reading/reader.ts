@@ -26,8 +26,8 @@ export type Reader = {
 };
 
 const DEFAULT_TIME_LIMIT_MS = 10 * 60_000;
-/** More would pass 1.5 GB. */
-const MOST_PIXEL_WORKERS = 3;
+/** With a third, the server and its database would pass 1.5 GB. */
+const MOST_PIXEL_WORKERS = 2;
 
 type Job = { text: WorkerPool; pixels: WorkerPool; signal: AbortSignal; onProgress: ReadOptions['onProgress'] };
 type Parts = { pages: NotePage[]; scans: ScannedPage[]; figures: FoundFigure[] };
@@ -113,15 +113,10 @@ async function readPhotos(files: InputFile[], job: Job): Promise<Parts> {
   return { pages: await job.text.run('compose', sheets, job.signal), scans, figures: [] };
 }
 
-/** A picture that cannot be read is no reason to refuse the text around it. */
-function withoutFigure(error: unknown): FoundFigure[] {
-  if (error instanceof RefusedFile) return [];
-  throw error;
-}
-
 async function readPdf(bytes: Uint8Array, job: Job): Promise<Parts> {
   const { text, pixels, signal } = job;
   const first = await text.run('pdfText', { bytes }, signal);
+  // A figure that cannot be read is no reason to refuse the text around it.
   const [scans, figures] = await Promise.all([
     withProgress(
       first.scans.map((scan) => pixels.run('pdfScan', { bytes, ...scan }, signal)),
@@ -130,7 +125,7 @@ async function readPdf(bytes: Uint8Array, job: Job): Promise<Parts> {
     ),
     Promise.all(
       first.figures.map((figure) =>
-        (figure.labels ? text : pixels).run('pdfFigure', { bytes, ...figure }, signal).catch(withoutFigure),
+        (figure.labels ? text : pixels).run('pdfFigure', { bytes, ...figure }, signal).catch(() => []),
       ),
     ),
   ]);

@@ -40,7 +40,10 @@ const lengthOf = ({ text }: { text: string }) => text.length;
 
 export function runOf(words: Word[]): Run {
   const { left, top, right, bottom } = boundsOf(words);
-  const size = commonest(words, (word) => word.size, lengthOf) ?? 0;
+  const first = words[0]?.size ?? 0;
+  const size = words.every((word) => word.size === first)
+    ? first
+    : (commonest(words, (word) => word.size, lengthOf) ?? 0);
   const baseline = words.find((word) => word.size === size)?.baseline ?? bottom;
   return { left, top, right, bottom, words, text: words.map((word) => word.text).join(' '), size, baseline };
 }
@@ -53,7 +56,7 @@ export function bodySize(runs: readonly Run[]): number {
 }
 
 export const isBold = (run: Run): boolean =>
-  run.words.every((word) => word.bold || !/\p{L}{2}/u.test(word.text)) && run.words.some((word) => word.bold);
+  run.words.some((word) => word.bold) && run.words.every((word) => word.bold || !/\p{L}{2}/u.test(word.text));
 export const isSlide = (sheet: Sheet): boolean =>
   !sheet.measured &&
   sheet.width > sheet.height * 1.2 &&

@@ -12,9 +12,10 @@ export function prominenceOf(
   sheet: Sheet,
   em: number,
 ): number | null {
+  if (isCode || lines.length > 3 || marker?.markdown === '- ') return null;
   const text = lines.map((line) => line.text).join(' ');
   const words = text.split(' ').length;
-  if (isCode || lines.length > 3 || text.length > 160 || marker?.markdown === '- ') return null;
+  if (text.length > 160) return null;
   if (!/\p{L}{2}/u.test(text) || NOT_A_HEADING.test(text) || isFormula(text) || /^\p{Ll}(?!\p{Lu})/u.test(text))
     return null;
   const size = lines[0].size / em;

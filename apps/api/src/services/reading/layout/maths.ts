@@ -1,4 +1,4 @@
-import { UNREADABLE, type Run } from '../sheet';
+import { runOf, UNREADABLE, type Run } from '../sheet';
 import { splitWhere } from '../statistics';
 
 const SIGN = /[=≈≤≥≠∼∝∑∏∫√∂∇±×−+<>\ufffd\p{sc=Greek}]|[_^]\S|^\(\d+(\.\d+)?[a-z]?\)$/u;
@@ -25,7 +25,9 @@ const isWhole = (text: string) =>
  */
 export function withoutStackedFormulas(lines: Run[]): Run[] {
   const isPiece = (line: Run) =>
-    !line.words[0]?.mono && line.text.length < 90 && (isFormula(line.text) || !proseIn(line.text));
+    !line.words[0]?.mono &&
+    line.text.length < 90 &&
+    (isFormula(line.text) || (!/[a-z]{4}/.test(line.text) && !proseIn(line.text)));
   const groups = splitWhere(
     lines,
     (line, before) =>
@@ -46,10 +48,7 @@ export function withoutStackedFormulas(lines: Run[]): Run[] {
 
 function spoiled(line: Run): Run {
   const at = line.words.findIndex((word) => SIGN.test(word.text));
-  return {
-    ...line,
-    words: line.words.map((word, index) => (index === at ? { ...word, text: UNREADABLE + word.text } : word)),
-  };
+  return runOf(line.words.map((word, index) => (index === at ? { ...word, text: UNREADABLE + word.text } : word)));
 }
 
 /** Leaves out each sentence that holds an unreadable character, and a paragraph that is only scraps of a formula. */

@@ -22,7 +22,7 @@ export function flowsOf(runs: Run[], rules: readonly Rect[], depth = 0): Flow[] 
   };
 
   for (let at = 0, band = bands[0]; band; band = bands[at]) {
-    const rest = bands.slice(at);
+    const rest = band.runs.length > 1 ? bands.slice(at) : [];
     const columns = depth < DEEPEST && band.runs.length > 1 ? columnsAt(rest, em) : null;
     const found = columns && (!columns.isProse || isGridded(columns, rules)) ? tableAt(rest, rules, em) : null;
     if (found) {

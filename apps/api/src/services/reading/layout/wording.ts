@@ -13,7 +13,7 @@ export function joinerFor(text: string): Joiner {
   let compounds: Set<string> | undefined;
   return (end, start) => {
     if (UNSPACED_SCRIPT.test(end.at(-1) ?? '') && UNSPACED_SCRIPT.test(start[0] ?? '')) return end + start;
-    if (!/\S[-–—/]$/.test(end)) return `${end} ${start}`;
+    if (!/\S[-–—/]$/.test(end.slice(-2))) return `${end} ${start}`;
     const head = /(\p{L}+)-$/u.exec(end.slice(-40))?.[1];
     const tail = /^\p{Ll}+/u.exec(start)?.[0];
     if (!head || !tail) return end + start;
@@ -49,13 +49,19 @@ function wordsOf(lines: readonly Run[], join: Joiner): Pick<Word, 'text' | 'bold
   return words;
 }
 
-export const plainText = (lines: readonly Run[], join: Joiner): string =>
-  wordsOf(lines, join)
-    .map((word) => word.text)
-    .join(' ');
+export function plainText(lines: readonly Run[], join: Joiner): string {
+  const parts: string[] = [];
+  for (const { text } of lines) {
+    const end = parts.pop();
+    const joined = end === undefined ? text : join(end, text);
+    parts.push(joined.slice(0, joined.length - text.length), text);
+  }
+  return parts.join('');
+}
 
 /** The lines as one, with bold terms marked. The first `skip` characters, a list's marker, are left out. */
 export function markedText(lines: readonly Run[], join: Joiner, skip = 0): string {
+  if (!lines.some((line) => line.words.some((word) => word.bold))) return plainText(lines, join).slice(skip);
   const words = wordsOf(lines, join).flatMap(({ text, bold }) => {
     const kept = text.slice(Math.max(0, skip));
     skip -= text.length + 1;

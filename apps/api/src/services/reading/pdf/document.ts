@@ -54,10 +54,13 @@ function readPages(engine: Engine, document: number): PdfPage[] {
 }
 
 function needsScan({ sheet, drawings }: PdfPage): boolean {
-  const words = sheet.runs.flatMap((run) => run.words);
-  if (shareOf(words, (word) => word.text.includes(UNREADABLE)) > 0.4) return true;
+  const words = sum(sheet.runs.map((run) => run.words.length));
+  const spoiled = sheet.runs.flatMap((run) =>
+    run.text.includes(UNREADABLE) ? run.words.filter((word) => word.text.includes(UNREADABLE)) : [],
+  );
+  if (spoiled.length > words * 0.4) return true;
   const pictured = sum(drawings.filter(({ kind }) => kind === 'image').map(areaOf)) / areaOf(wholeOf(sheet));
-  if (!words.length) return pictured > 0.03 || drawings.some(({ kind }) => kind === 'shape');
+  if (!words) return pictured > 0.03 || drawings.some(({ kind }) => kind === 'shape');
   // Scanner apps and libraries stamp a line of real text on a picture of a page.
-  return pictured > 0.6 && words.length < 25 && sheet.runs.every((run) => run.size < sheet.height / 35);
+  return pictured > 0.6 && words < 25 && sheet.runs.every((run) => run.size < sheet.height / 35);
 }

@@ -82,13 +82,11 @@ export function combine([a, b, c, d, e, f]: Matrix, outer: Matrix): Matrix {
 }
 
 export function mapRect(m: Matrix, x0: number, y0: number, x1: number, y1: number): Rect {
-  const [ax, bx, cy, dy] = [m[0] * x0, m[0] * x1, m[2] * y0, m[2] * y1];
-  const [ay, by, cx, dx] = [m[1] * x0, m[1] * x1, m[3] * y0, m[3] * y1];
   return {
-    left: Math.min(ax, bx) + Math.min(cy, dy) + m[4],
-    top: Math.min(ay, by) + Math.min(cx, dx) + m[5],
-    right: Math.max(ax, bx) + Math.max(cy, dy) + m[4],
-    bottom: Math.max(ay, by) + Math.max(cx, dx) + m[5],
+    left: Math.min(m[0] * x0, m[0] * x1) + Math.min(m[2] * y0, m[2] * y1) + m[4],
+    top: Math.min(m[1] * x0, m[1] * x1) + Math.min(m[3] * y0, m[3] * y1) + m[5],
+    right: Math.max(m[0] * x0, m[0] * x1) + Math.max(m[2] * y0, m[2] * y1) + m[4],
+    bottom: Math.max(m[1] * x0, m[1] * x1) + Math.max(m[3] * y0, m[3] * y1) + m[5],
   };
 }
 

@@ -1,15 +1,15 @@
 import { wholeOf, type Rect } from '../geometry';
-import { UNSPACED_SCRIPT } from '../layout/wording';
-import { runOf, UNREADABLE, WIDE_GAP, type Run, type Word } from '../sheet';
-import { commonest, splitWhere } from '../statistics';
-import { characterOf, faceOf, joinMarks, scriptOf, type Face } from './characters';
+import type { Run } from '../sheet';
+import { commonest } from '../statistics';
+import { characterOf, faceOf, type Face } from './characters';
 import { readObjects, type Drawing } from './drawings';
 import { combine, mapRect, OUT_BYTES, readMatrix, viewOf, type Engine, type View } from './engine';
+import { joinPieces } from './runs';
 
 /** What all the characters of one text object share. `turns` is null for slanting text. */
-type Style = { face: Face; size: number; baseline: number; turns: number | null };
+export type Style = { face: Face; size: number; baseline: number; turns: number | null };
 /** Characters of one style with no space between them. */
-type Piece = Rect & { text: string; style: Style; spaced: boolean };
+export type Piece = { left: number; right: number; text: string; style: Style; spaced: boolean };
 
 const isSpace = (code: number) =>
   code === 32 ||
@@ -73,98 +73,54 @@ function styleReader(engine: Engine, textPage: number, view: View) {
 
 function readPieces(engine: Engine, textPage: number, view: View, windows: Map<number, Rect>): Piece[] {
   const { call, out, float } = engine;
-  const { FPDFText_GetUnicode: codeAt, FPDFText_GetTextObject: objectAt, FPDFText_GetLooseCharBox: measure } = call;
+  const { FPDFText_GetTextObject: objectAt, FPDFText_GetLooseCharBox: measure } = call;
   const styleAt = styleReader(engine, textPage, view);
   const boxAt = (index: number) => {
     measure(textPage, index, out);
     return mapRect(view.matrix, float(0), float(1), float(2), float(3));
   };
+  const codes = codesOf(engine, textPage);
   const wholePage = wholeOf(view);
   const pieces: Piece[] = [];
-  const count = call.FPDFText_CountChars(textPage);
   let style: Style | undefined;
   let styled = 0;
-  let spaced = true;
-  for (let index = 0; index < count; index++) {
-    if (isSpace(codeAt(textPage, index))) {
-      spaced = true;
-      continue;
-    }
-    const object = objectAt(textPage, index);
+  for (let start = 0, end = 1; start < codes.length; start = end++) {
+    const object = isSpace(codes[start] ?? 0) ? 0 : objectAt(textPage, start);
     if (!object) continue;
-    if (!style || object !== styled) [style, styled] = [styleAt(object, index), object];
-    const first = boxAt(index);
-    let text = '';
-    for (; index < count; index++) {
-      let code = codeAt(textPage, index);
-      if (isSpace(code) || objectAt(textPage, index) !== object) break;
-      if (code >> 10 === 0x36) code = 0x10000 + ((code & 0x3ff) << 10) + (codeAt(textPage, ++index) & 0x3ff);
-      text += characterOf(code, style.face);
-    }
-    const last = boxAt(--index);
-    const [left, right] = [Math.min(first.left, last.left), Math.max(first.right, last.right)];
+    while (end < codes.length && !isSpace(codes[end] ?? 0)) end++;
+    // Most words lie in one object, so the letters between are asked only where the two ends differ.
+    if (objectAt(textPage, end - 1) !== object) for (end = start + 1; objectAt(textPage, end) === object;) end++;
+    if (!style || object !== styled) [style, styled] = [styleAt(object, start), object];
+
+    const first = boxAt(start);
+    const last = end - start > 1 ? boxAt(end - 1) : first;
     // Unnamed bitmap fonts report no usable size.
-    const size = style.size > 1.5 ? style.size : (style.size = Math.round(first.bottom - first.top));
-    const [top, bottom] = [style.baseline - size * 0.78, style.baseline + size * 0.22];
+    if (style.size <= 1.5) style.size = Math.round(first.bottom - first.top);
+    const left = Math.min(first.left, last.left);
+    const right = Math.max(first.right, last.right);
+    const middle = style.baseline - style.size * 0.28;
     const window = windows.get(object) ?? wholePage;
-    const middle = (top + bottom) / 2;
     const shows = right > window.left && left < window.right && middle > window.top && middle < window.bottom;
-    if (text && shows && size > 1.5) pieces.push({ left, top, right, bottom, text, style, spaced });
-    spaced = false;
+    const text = shows && style.size > 1.5 ? textOf(codes, start, end, style.face) : '';
+    if (text) pieces.push({ left, right, text, style, spaced: isSpace(codes[start - 1] ?? 32) });
   }
   return pieces;
 }
 
-function joinPieces(pieces: Piece[]): Run[] {
-  const lines = splitWhere(pieces, (piece, before, line) => {
-    const { style } = line.findLast((other) => other.style.size >= before.style.size * 1.1) ?? before;
-    const size = Math.max(style.size, piece.style.size);
-    const gap = Math.max(piece.left - before.right, before.left - piece.right);
-    const shift = Math.min(...[style, before.style].map(({ baseline }) => Math.abs(piece.style.baseline - baseline)));
-    return shift > size * 0.55 || gap > size * (piece.style.face.mono && before.style.face.mono ? 6 : WIDE_GAP);
-  });
-  return lines.map((line) => {
-    const main = line.reduce((best, piece) => (piece.style.size > best.style.size * 1.1 ? piece : best)).style;
-    const isScript = ({ style }: Piece) =>
-      style.size < main.size * 0.87 && Math.abs(style.baseline - main.baseline) > main.size * 0.08;
-    const words = splitWhere(line, (piece, before) => {
-      const gap = (piece.left - before.right) / main.size;
-      if (before.text === '\u0338' || before.text === '↦') return gap > 0.15;
-      if ((isScript(piece) || isScript(before)) && gap < 0.12) return false;
-      if (gap < 0.6 && UNSPACED_SCRIPT.test(piece.text[0] ?? '') && UNSPACED_SCRIPT.test(before.text.at(-1) ?? ''))
-        return false;
-      return piece.spaced || gap > 0.2;
-    });
-    const [first, second] = line;
-    // Slides draw the numbers of a list small, inside a ball.
-    if (second && isScript(first) && /^\d+$/.test(first.text) && second.left - first.right > main.size * 0.5)
-      Object.assign(first, { text: `${first.text}.`, style: main });
-    return runOf(words.map((word) => wordOf(word, main, isScript)));
-  });
+function codesOf({ call }: Engine, textPage: number): Uint32Array {
+  const codeAt = call.FPDFText_GetUnicode;
+  const codes = new Uint32Array(Math.max(0, call.FPDFText_CountChars(textPage)));
+  for (let index = 0; index < codes.length; index++) codes[index] = codeAt(textPage, index);
+  return codes;
 }
 
-function wordOf(pieces: [Piece, ...Piece[]], main: Style, isScript: (piece: Piece) => boolean): Word {
-  const longest = pieces.reduce((best, piece) => (piece.text.length > best.text.length ? piece : best));
-  const { size, baseline, face } = isScript(longest) ? { ...main, face: longest.style.face } : longest.style;
-  const level = (piece: Piece) => (isScript(piece) ? Math.sign(main.baseline - piece.style.baseline) : 0);
-  const parts = splitWhere(pieces, (piece, before) => level(piece) !== level(before));
-  const texts = parts.map((part, index) => {
-    const text = part.map((piece) => piece.text).join('');
-    if (!level(part[0]) || /^[•▶►▸■●◦∙·]$/.test(text)) return text;
-    // Small type stacked with nothing to lean on is a fraction, which plain text would turn into another number.
-    const isFraction =
-      index === 1 ? level(pieces[0]) !== 0 : parts.length === 1 && /\p{L}/u.test(text) && text.length < 4;
-    return isFraction ? UNREADABLE : scriptOf(text, level(part[0]) > 0);
-  });
-  return {
-    left: Math.min(pieces[0].left, (pieces.at(-1) ?? longest).left),
-    right: Math.max(pieces[0].right, (pieces.at(-1) ?? longest).right),
-    top: baseline - size * 0.78,
-    bottom: baseline + size * 0.22,
-    text: joinMarks(texts.join('')),
-    size,
-    baseline,
-    bold: face.bold,
-    mono: face.mono,
-  };
+function textOf(codes: Uint32Array, start: number, end: number, face: Face): string {
+  let text = '';
+  for (let index = start; index < end; index++) {
+    let code = codes[index] ?? 0;
+    const isHighSurrogate = code >> 10 === 0x36;
+    if (isHighSurrogate) code = 0x10000 + ((code & 0x3ff) << 10) + ((codes[++index] ?? 0) & 0x3ff);
+    text += characterOf(code, face);
+  }
+  return text;
 }

@@ -119,13 +119,18 @@ function replyOf(worker: ChildProcess, read: AbortSignal) {
   let release = () => {};
   const promise = new Promise<Reply>((resolve, reject) => {
     const giveUp = () => reject(refusals.tooComplex());
+    // Only a crash is the file's doing. A worker that was stopped, or could not start, leaves the read worth retrying.
+    const exit = (code: number | null, signal: string | null) =>
+      code === 1 || signal === 'SIGINT' || signal === 'SIGTERM'
+        ? reject(new Error(`A reading worker ended with ${signal ?? 'an error'}.`))
+        : giveUp();
     const abort = () => reject(read.reason);
     const timer = setTimeout(giveUp, TASK_LIMIT_MS);
-    worker.once('message', resolve).once('exit', giveUp).once('error', reject);
+    worker.once('message', resolve).once('exit', exit).once('error', reject);
     read.addEventListener('abort', abort);
     release = () => {
       clearTimeout(timer);
-      worker.off('message', resolve).off('exit', giveUp).off('error', reject);
+      worker.off('message', resolve).off('exit', exit).off('error', reject);
       read.removeEventListener('abort', abort);
     };
   });

@@ -30,7 +30,7 @@ async function perform(name: keyof Tasks, input: never): Promise<Outcome> {
   } catch (error) {
     if (error instanceof RefusedFile) return { refusal: error.refusal };
     // A trap leaves the library's memory in no known state. Dying tells the pool that the file was too much.
-    if (error instanceof Error && error.name === 'RuntimeError') process.exit(1);
+    if (error instanceof Error && error.name === 'RuntimeError') process.exit(2);
     return { fault: error instanceof Error ? (error.stack ?? error.message) : String(error) };
   }
 }
