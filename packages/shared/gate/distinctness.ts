@@ -4,7 +4,7 @@ import { choiceOf, choicesOf, type Choice } from './parts';
 import { fold, holdsPhrase, initialsOf } from './words';
 
 /** Keeps the signs that tell C from C++ and 1 from -1. */
-const meaningOf = (text: string) =>
+export const meaningOf = (text: string) =>
   `${fold(text)} ${text.match(/[+#<>=*/^%\u00ac\u00d7\u2190-\u22ff]|[-−](?=\d)/g)?.join('') ?? ''}`;
 
 function repeatsItself(texts: readonly string[]): boolean {

@@ -1,10 +1,10 @@
 import { draftSchema, type Draft, type DraftOf, type NotePage } from '../schemas';
-import { distinctnessFault } from './distinctness';
+import { distinctnessFault, meaningOf } from './distinctness';
 import { gatherEvidence, type Evidence } from './evidence';
 import { groundingFault } from './grounding';
 import { choiceOf, choicesOf } from './parts';
 import { clarityFault, leakFault, parallelFault } from './wording';
-import { BLANK, fold } from './words';
+import { fold } from './words';
 
 export type Verdict = { ok: true; draft: Draft } | { ok: false; reason: string };
 export type Gate = (candidate: unknown) => Verdict;
@@ -35,11 +35,8 @@ function faultOf(draft: Draft, evidence: Evidence): string | null {
 export function signaturesOf(draft: Draft): string[] {
   const choice = choiceOf(draft);
   const signatures = choice
-    ? [
-        choice.stem.includes(BLANK) ? fold(choice.stem) : `${fold(choice.stem)} ? ${fold(choice.key)}`,
-        `${fold(draft.source.quote)} = ${fold(choice.key)}`,
-      ]
-    : [(choicesOf(draft)[0] ?? []).map(fold).sort().join('|')];
+    ? [meaningOf(choice.stem), `${fold(draft.source.quote)} = ${fold(choice.key)}`]
+    : [choicesOf(draft).flat().map(fold).sort().join('|')];
   return signatures.map((signature) => `${draft.type} ${signature}`);
 }
 

@@ -11,7 +11,7 @@ const SIGNS = new Map(
     ?.map((pair) => pair.split(' ') as [string, string]),
 );
 const RAISED = ['0123456789+-nc', '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻ⁿᶜ'] as const;
-const LOWERED = ['0123456789inx', '₀₁₂₃₄₅₆₇₈₉ᵢₙₓ'] as const;
+const LOWERED = ['0123456789inxX', '₀₁₂₃₄₅₆₇₈₉ᵢₙₓₓ'] as const;
 
 const shifted = (text: string, [from, to]: readonly [string, string]) =>
   [...text].map((char) => to[from.indexOf(char)] ?? GARBLED).join('');

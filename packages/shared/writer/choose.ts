@@ -5,7 +5,7 @@ import type { Candidate } from './makers/candidate';
 import type { Statement } from './prose/statements';
 
 /** The least merit that is worth asking: less will do until there are enough for one session. */
-const MERIT = { toFillASession: 3.2, beyond: 5.4 };
+const MERIT = { toFillASession: 3.2, beyond: 5.3 };
 const PARTS = 10;
 const MOST_CONSIDERED = 1500;
 
@@ -68,7 +68,9 @@ class Coverage {
     }
     if (merit < MERIT.beyond) return -Infinity;
     const isRepeat = facts.length === 1 && !isFresh;
-    if (isRepeat && (facts.some((fact) => this.facts.of(fact) > 1) || merit < MERIT.beyond + 1)) return -Infinity;
+    const isMoreOfTheSame =
+      draft.type === 'mcq' && (merit < MERIT.beyond + 1 || this.types.of('mcq') > Math.max(9, this.count * 0.62));
+    if (isRepeat && (isMoreOfTheSame || facts.some((fact) => this.facts.of(fact) > 1))) return -Infinity;
     const variety =
       draft.type !== 'mcq' && this.types.of('mcq') > this.count * 0.66 ? 2.5 - this.types.of(draft.type) * 0.2 : 0;
     return merit - crowding + variety - (isRepeat ? (draft.type === 'mcq' ? 3 : 1.5) : 0);

@@ -7,12 +7,15 @@ import { isName } from './entries';
 export type Definition = { name: string; aliases: string[]; meaning: string | null; isLoose?: boolean };
 
 const NAMING =
-  /\b(?:called|known as|termed|referred to as|named|the (?:term|word)|calls? (?:this|it|these|them)(?: [\w ]{1,60}?(?= the))?|famous slogan) (?:the |an? )?/g;
+  /\b(?:called|known as|termed|referred to as|named|the (?:term|word)|calls? (?:this|it|these|them)|calls? the [\w ]{10,80}(?= the)|slogan) (?:the |an? )?/g;
 const DEFINING =
-  /^(?:(?:The|An?) )?([^,;:()]{2,45}?)(?: \(([^()]{1,40})\)|, (?:or|also called|also known as|also referred to(?: as)?) (?:the |an? )?([^,]{2,40}),)? (?:(?:is|are) defined as|refers? to|means(?! that)|(?:is|are|was|were)(?= (?:an?|the(?! (?:most|least)\b)|any|when|\w+s (?:that|which|where))\b)) (.{12,})$/;
+  /^(?:(?:The|An?) )?([^,;:()]{2,45}?)(?: of an? \w+| \(([^()]{1,40})\)|, (?:or|also called|also known as|also referred to(?: as)?) (?:the |an? )?([^,]{2,40}),|, such as [^,]{2,40},)? (?:(?:is|are) defined as|(?:occurs?|happens?|develops?|arises?)(?= when)|(?:describes|is about)(?= (?:what|how))|refers? to|means(?! that)|(?:is|are|was|were)(?= (?:an?|the(?! (?:most|least)\b)|any|when|(?:\w+ )?\w+s (?:that|which|where))\b)) (.{12,})$/;
 const APPOSED = /^(?:(?:The|An?) )?([^,;:()]{2,40}), (an? [^,]{12,}),/;
 const NAMED_LAST =
   /^((?:An?|The|What|\w+ing) [^;]{12,}?),? (?:is|are) (?:called|known as|termed|referred to as) (?:the |an? )?[^,;]{2,45}$/;
+
+const NAMED_AFTER =
+  /^((?:An?|The|One) [^,;]*\b(?:that|where|which|who|above|below|between)\b[^,;]{6,}) (?:is|are) (?:the|an?) ([\w-]+(?: [\w-]+)?)\.$/;
 
 const FOREIGN_SUBJECT =
   /^(?:(?:der|die|das|eine?|le|la|les|une?|el|los|las|una|il|lo|gli|i|o|a|os|as|uma?|de|het|een) |l['’])(\S{3,}(?: (?:de|du|di|do|da) \S+| \S+(?:al|ale|ic[ao]s?|ique|iv[ao]|aire|ar))?) (.{15,})$/i;
@@ -35,13 +38,17 @@ function namedIn({ text, tokens }: Statement): Definition[] {
     const rest = text.slice(index + cue.length);
     const first = tokens.findIndex(({ start }) => start >= index + cue.length);
     const phrase = phrases.find(({ from, to }) => from <= first + 1 && to >= first);
-    const closed = /^[“"]([^”"]{3,45}?)[.,]?[”"]|^((?:[\p{L}\d-]+ (?:of )?){0,1}[\p{L}\d-]+)(?=[.,;:]| \(|$)/u.exec(
-      rest,
-    );
+    const closed =
+      /^[“"]([^”"]{3,45}?)[.,]?[”"]|^((?:[\p{L}\d-]+ (?:of )?)??[\p{L}\d-]+)(?=[.,;:]| \(| to (?:refer|describe|mean)|$)/u.exec(
+        rest,
+      );
     const name = closed?.[1] ?? closed?.[2] ?? (phrase && textOf(text, tokens, { from: first, to: phrase.to }));
     if (!name || /^(?:for|to|on|upon|after|by|in|it|this)\b/.test(name)) return [];
     const alias = /^(?:,? or (?:the |an? )?([\w -]{3,35})[,.]| \(([^()]{2,30})\))/.exec(rest.slice(name.length));
-    const meaning = NAMED_LAST.exec(text)?.[1] ?? null;
+    const meaning =
+      NAMED_LAST.exec(text)?.[1] ??
+      /^ (?:to refer to|to describe|to mean|for) (.{12,})/.exec(rest.slice(name.length))?.[1] ??
+      null;
     return [{ name, aliases: alias ? [alias[1] ?? alias[2] ?? ''] : [], meaning }];
   });
 }
@@ -50,6 +57,9 @@ export function definitionsIn(statement: Statement, language: Language): Definit
   if (language !== 'en') return foreignDefinitions(statement, language).filter(({ name }) => isName(name));
   const { text, tokens } = statement;
   const named = namedIn(statement).filter(({ name }) => isName(name));
+  const [, described, last] = NAMED_AFTER.exec(text) ?? [];
+  if (described && last && isName(last) && tokens.at(-1)?.role === 'noun')
+    return [{ name: last, aliases: [], meaning: described }];
   const defining = DEFINING.exec(text);
   const apposed = APPOSED.exec(text);
   const name = (defining ?? apposed)?.[1];
@@ -57,7 +67,9 @@ export function definitionsIn(statement: Statement, language: Language): Definit
   const start = text.indexOf(name);
   const inside = tokens.filter((token) => token.start >= start && token.end <= start + name.length);
   const isPhrase =
-    inside.every(({ role }) => role === 'noun' || role === 'adjective') && inside.at(-1)?.role === 'noun';
+    inside.length === 1
+      ? /^(?:noun|verb)$/.test(inside[0]?.role ?? '')
+      : inside.every(({ role }) => role === 'noun' || role === 'adjective') && inside.at(-1)?.role === 'noun';
   if (!isPhrase || (!defining && inside.some(({ tags }) => tags.has('Date')))) return named;
   const aliases = [defining?.[2] ?? defining?.[3] ?? []].flat();
   return [...named, { name, aliases, meaning: defining?.[4] ?? apposed?.[2] ?? null }];

@@ -10,6 +10,8 @@ import type { Statement } from '../prose/statements';
 export type Entry = { name: string; aliases: string[]; meaning: string; group: string; isUnderHeading: boolean };
 
 const SEPARATOR = /^(.{1,70}?)(?:: +|：| +(?:[-–—=]|--|->|→|=>) +| [–—]|(?<=\p{L})[-–] (?!and|or|und|oder))(.{2,})$/u;
+const SYMBOL_SENTENCE =
+  /^(\p{L}?[α-ωΓ-Ω₀-ₜ]) (?:is|denotes|stands for) the ([\p{L} ]{5,40}?)(?: which | that | \(|\.$)/u;
 const YEAR_LIKE = /\b(?:1\d|20)\d\d\b|^[\d\W]+$/;
 
 const blockIds = new WeakMap<Block, number>();
@@ -41,7 +43,7 @@ export function splitAliases(text: string): { name: string; aliases: string[] } 
 
 function entryOf(left: string, meaning: string, group: string, isUnderHeading = false): Entry | null {
   const { name, aliases } = splitAliases(left.trim());
-  return isName(name) && /[\p{L}\d]/u.test(meaning)
+  return isName(name) && /[\p{L}\d]/u.test(meaning) && !/\?$/.test(meaning)
     ? { name, aliases, meaning: meaning.trim(), group, isUnderHeading }
     : null;
 }
@@ -50,9 +52,9 @@ const isSymbol = (text: string) =>
   !/\p{L}{3}/u.test(text.replace(/ or /, ' ')) && !/\p{Lu}{2}/u.test(text) && !UNSPACED.test(text);
 
 function pairEntry(left: string, right: string, group: string): Entry | null {
-  if (/^[QA]$/.test(left)) return null;
+  if (/^[QA]$/.test(left) || (left.includes('(') && isSymbol(left))) return null;
   return isSymbol(left) && /[^\d\W]|[^ -~]/.test(left) && !/\d{2}/.test(left)
-    ? entryOf(right.replace(/\.$/, ''), left, 'symbols')
+    ? entryOf(right.replace(/\.$/, '').replace(/(?<=\)) .*/, ''), left, 'symbols')
     : entryOf(left, right, group);
 }
 
@@ -64,6 +66,8 @@ export function entryIn({ sentence, tokens, text }: Statement, isEnglish: boolea
       ? pairEntry(left, right, groupUnder(block.header ?? block.parent))
       : null;
   }
+  const [, symbol, named] = SYMBOL_SENTENCE.exec(sentence.text) ?? [];
+  if (symbol && named) return entryOf(named, symbol, 'symbols');
   const [, left, right] = SEPARATOR.exec(sentence.text) ?? [];
   if (left && right && sentence.opensBlock) {
     const head = tokens.filter(({ end }) => end <= left.length);
@@ -73,7 +77,14 @@ export function entryIn({ sentence, tokens, text }: Statement, isEnglish: boolea
       : pairEntry(left, right, groupUnder(block.parent));
   }
   const { parent } = block;
-  if (!parent || !sentence.opensBlock || parent.children[0] !== block || block.kind !== 'text' || !isEnglish)
+  if (
+    !parent ||
+    !sentence.opensBlock ||
+    block.text.length > 260 ||
+    parent.children[0] !== block ||
+    block.kind !== 'text' ||
+    !isEnglish
+  )
     return null;
   const isFragment =
     isFinite(tokens[0]) ||

@@ -26,8 +26,17 @@ function formLikeness(term: Term, other: Term): number {
   if (isAcronym(term) !== isAcronym(other)) return -1;
   const ending = head.length > 5 && head.slice(-4) === otherHead.slice(-4) ? 0.8 : 0;
   const opening = words.length > 1 && words[0] === otherWords[0] ? 0.6 : 0;
-  const sort = ABSTRACT.test(term.text) === ABSTRACT.test(other.text) ? 0.2 : -0.5;
-  return ending + opening + sort + (isAcronym(term) ? 0.8 : 0) + (words.length === otherWords.length ? 0.2 : 0);
+  const sort = ABSTRACT.test(term.text) === ABSTRACT.test(other.text) ? 0.2 : -0.6;
+  const usage = term.isBare === other.isBare ? 0.3 : -0.3;
+  return (
+    ending +
+    opening +
+    sort +
+    usage +
+    (term.isRare && other.isRare ? 0.3 : 0) +
+    (isAcronym(term) ? 0.8 : 0) +
+    (words.length === otherWords.length ? 0.2 : 0)
+  );
 }
 
 export function likenessOf(term: Term, other: Term): number {
@@ -38,19 +47,25 @@ export function likenessOf(term: Term, other: Term): number {
   const beside = groups.some((group) => !group.startsWith('listed')) ? 2.2 : groups.length ? 1.6 : 0;
   const kind =
     term.kind !== other.kind ? (beside ? -0.5 : -4) : { term: 0, name: 1.2, place: 2.6, person: 3 }[term.kind];
-  const marked = Math.min(term.stress, other.stress) >= STRESS.bold ? 1.1 : Math.min(other.weight, 3) * 0.25;
+  const marked =
+    Math.min(term.stress, other.stress) >= STRESS.bold
+      ? 1.1
+      : Math.min(other.weight, 3) * 0.25 + (term.stress && other.stress ? 0.3 : 0);
   const neighbours = sharedWith(term.neighbours, other.neighbours).map((word) =>
     /^(?:the|an?|of|and) _|_ (?:is|are)$/.test(word) ? 0.2 : 0.6,
   );
   const places = [term, other].map(({ mentions }) => mentions[0]?.statement.sentence.number ?? NaN);
   const agents = Number(AGENT.test(term.text) !== AGENT.test(other.text));
-  const near = Math.abs((places[0] ?? 0) - (places[1] ?? 0)) < 12 ? 0.4 : 0;
+  const distance = Math.abs((places[0] ?? 0) - (places[1] ?? 0));
+  const near = distance < 4 ? 0.6 : distance < 12 ? 0.3 : 0;
+  const isEveryday = other.stress < STRESS.listed && !other.isRare && !other.key.includes(' ') && other.kind === 'term';
   return (
     beside +
     kind +
     marked +
     near -
-    agents +
+    agents -
+    (isEveryday ? 0.6 : 0) +
     formLikeness(term, other) +
     Math.min(
       1.2,
@@ -64,7 +79,14 @@ function relativesOf(term: Term, { terms, isEnglish }: Knowledge): Rival[] {
   if (!isEnglish) return [];
   const presentIn = (family: string[]) => family.filter((member) => terms.has(fold(member))).length;
   const [family] = familiesOf(term.key).sort((a, b) => presentIn(b) - presentIn(a));
-  const isMeant = family && (presentIn(family) > 1 || (term.key.length > 6 && familiesOf(term.key).length === 1));
+  const isMeant =
+    family &&
+    (presentIn(family) > 1 ||
+      ((term.stress >= STRESS.bold ||
+        (term.isRare && !/tion$|ity$/.test(term.text)) ||
+        term.key.includes(' ') ||
+        term.kind !== 'term') &&
+        familiesOf(term.key).length === 1));
   const [modifier = '', ...rest] = term.text.split(' ');
   const kinds = kindsOf(modifier, rest.join(' ')).map((kind) => [kind, ...rest].join(' '));
   const texts = [...(isMeant ? family : []), ...kinds];
@@ -107,7 +129,7 @@ function inNumber({ text, kind, mentions, neighbours }: Term, isPlural: boolean)
     .map(({ statement, start, end }) => statement.text.slice(start, end))
     .find((form) => looksPlural(form) === isPlural);
   if (seen) return seen.charAt(0).toLowerCase() === text.charAt(0) ? text.charAt(0) + seen.slice(1) : seen;
-  if (!isPlural) return /[^ieshao]s$|[^ihsxo]es$/.test(text) ? text.slice(0, -1) : null;
+  if (!isPlural) return /[^ieshao]s$|[^ihsxogv]es$/.test(text) ? text.slice(0, -1) : null;
   const isCounted = neighbours.has('a _') || neighbours.has('an _');
   return isCounted && /[^sxyhma]$/.test(text) && !text.includes(' of ') ? `${text}s` : null;
 }
@@ -134,14 +156,18 @@ export function rivalsFor(
   const cueRoots = rootsOf(cue).filter((root) => rootsIn(statement).has(root));
   const echoed = tellingRoots(cue, key, []);
   const chosen: (Rival & { text: string })[] = [];
-  for (const rival of rankedRivalsOf(term, knowledge)) {
+  // A word that the cue shares with the answer would point to it, unless the wrong answers have it too.
+  const echoing = ({ term: { text }, likeness }: Rival) =>
+    likeness - (shareIn(echoed, new Set(rootsOf(text))) < 1 ? 2 : 0);
+  const all = rankedRivalsOf(term, knowledge);
+  const pool = echoed.length
+    ? all.map((rival) => ({ ...rival, likeness: echoing(rival) })).sort((a, b) => b.likeness - a.likeness)
+    : all;
+  const quoted = fold(statement.quote);
+  for (const rival of pool) {
     const text = mustAgree && knowledge.isEnglish ? inNumber(rival.term, looksPlural(key)) : rival.term.text;
-    if (!text || holds(said, rival.term.key) || holds(fold(statement.quote), rival.term.key)) continue;
-    if (
-      shareIn(echoed, new Set(rootsOf(text))) < 1 ||
-      [...rival.term.kin].some((kin) => holds(said, kin) && !term.kin.has(kin) && !rival.term.stress)
-    )
-      continue;
+    if (!text || holds(said, rival.term.key) || holds(quoted, rival.term.key)) continue;
+    if ([...rival.term.kin].some((kin) => holds(said, kin) && !term.kin.has(kin) && !rival.term.stress)) continue;
     if (chosen.some(({ term: other }) => likenessOf(other, rival.term) === -Infinity)) continue;
     const isSetApart =
       term.stress + rival.term.stress >= 2 * STRESS.defined && sharedWith(term.groups, rival.term.groups).length > 0;
@@ -150,7 +176,9 @@ export function rivalsFor(
       rival.term.mentions
         .slice(0, 40)
         .some((mention) => mention.statement !== statement && shareIn(cueRoots, rootsIn(mention.statement)) >= 0.7);
-    if (isAlsoTrue) continue;
+    const leavesKeyLongest =
+      chosen.length === 2 && [...chosen, { text }].every((each) => each.text.length * 1.5 < key.length);
+    if (isAlsoTrue || (leavesKeyLongest && key.length > 8)) continue;
     if (chosen.push({ ...rival, text }) === 3) break;
   }
   if (chosen.length < 3) return null;

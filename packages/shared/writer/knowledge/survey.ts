@@ -11,7 +11,7 @@ import { isFinite, type Tagger } from '../prose/tagger';
 import { definitionsIn } from './definitions';
 import { entryIn, groupUnder, isName, splitAliases } from './entries';
 import { profile } from './profile';
-import { Glossary, STRESS, type Mention, type Term } from './terms';
+import { Glossary, looksPlural, STRESS, type Mention, type Term } from './terms';
 
 /** What the notes say a term is or does. */
 export type Description = {
@@ -57,7 +57,7 @@ function noteMarkedTerms(block: Block, glossary: Glossary): void {
 
 function noteDescribedTerms(statement: Statement, glossary: Glossary, language: Language, knowledge: Knowledge): void {
   const entry = entryIn(statement, knowledge.isEnglish);
-  if (entry && statement === knowledge.statementsIn.get(statement.sentence.block)?.[0]) {
+  if (entry && knowledge.descriptions.at(-1)?.statement.sentence !== statement.sentence) {
     const term = glossary.add(entry.name, STRESS.defined, entry.group);
     glossary.addAliases(term, entry.aliases);
     const source = entry.isUnderHeading ? 'heading' : 'entry';
@@ -74,13 +74,14 @@ function noteDescribedTerms(statement: Statement, glossary: Glossary, language: 
   knowledge.introduced.set(statement, terms);
 }
 
-function noteOtherTerms({ text, tokens }: Statement, glossary: Glossary): void {
+function noteOtherTerms({ text, tokens, sentence }: Statement, glossary: Glossary): void {
   const names = namesOf(text, tokens).filter(({ from, to }) => from > 0 || to > from);
   const isInName = (at: number) => names.some(({ from, to }) => at >= from && at <= to);
   for (const span of [...names, ...nounPhrasesOf(tokens).filter(({ to }) => !isInName(to))]) {
     const phrase = textOf(text, tokens, span);
     if (/['’]s$/.test(phrase) || !/\p{L}{2}/u.test(phrase)) continue;
     const term = glossary.add(phrase, verbAfterSubject(tokens, span) === null ? STRESS.none : STRESS.subject);
+    if (verbAfterSubject(tokens, span) !== null) term.groups.add(`listed as subjects ${sentence.number}`);
     const alias = /^ \(([^()]{2,30})\)|^, (?:or|also called|also known as) (?:the )?([\w -]{3,30})[,.]/.exec(
       text.slice(tokens[span.to]?.end),
     );
@@ -113,18 +114,30 @@ function mentionsOf(statement: Statement, glossary: Glossary, isEnglish: boolean
 
 function predicateOf({ term, statement, from, to }: Mention): Description[] {
   const verb = verbAfterSubject(statement.tokens, { from, to });
-  if (verb === null || term.weight < 2 || statement.flaw > 1.5) return [];
+  if (verb === null || term.weight < 1.6 || statement.flaw > 1.5) return [];
   const text = statement.text.slice(statement.tokens[to + 1]?.start);
-  return [{ term, text, statement, source: 'predicate', group: `predicates ${term.kind} ${term.isPlural}` }];
+  return [
+    {
+      term,
+      text,
+      statement,
+      source: 'predicate',
+      group: `predicates ${term.kind} ${looksPlural(statement.tokens[to]?.text ?? '') && term.kind === 'term'}`,
+    },
+  ];
 }
 
-/** Ties acronyms to their long forms, and each defined term to the term that it is a kind of. */
+/** Ties acronyms to their long forms, surnames to people, and each defined term to the term that it is a kind of. */
 function linkKin({ terms, descriptions, mentionsIn }: Knowledge): void {
   const link = (one: Term, other: Term | undefined) =>
     other && other !== one && one.kin.add(other.key) && other.kin.add(one.key);
   for (const term of terms.values()) {
     const short = terms.get(fold(initialsOf(term.text)));
     if (short && !/\p{Ll}/u.test(short.text)) link(term, short);
+  }
+  for (const { kind, key } of terms.values()) {
+    const surname = kind === 'person' ? terms.get(key.split(' ').at(-1) ?? '') : undefined;
+    if (surname && surname.kind !== 'term') surname.kind = 'person';
   }
   for (const { term, text, statement, source } of descriptions) {
     if (source === 'predicate') continue;

@@ -11,6 +11,9 @@ export type Term = {
   text: string;
   kind: Kind;
   isPlural: boolean;
+  isRare: boolean;
+  /** Used without an article or plural, as processes and substances are. */
+  isBare: boolean;
   /** How strongly the author marked it: by defining it, by a heading, in bold. */
   stress: number;
   /** How much it is worth asking about. */
@@ -40,7 +43,16 @@ export const looksPlural = (text: string): boolean =>
   !/ics$/.test(text);
 
 export function newTerm(text: string, kind: Kind = 'term'): Term {
-  const term = { key: fold(text), text, kind, isPlural: looksPlural(text), stress: 0, weight: 0 };
+  const term = {
+    key: fold(text),
+    text,
+    kind,
+    isPlural: looksPlural(text),
+    isRare: false,
+    isBare: false,
+    stress: 0,
+    weight: 0,
+  };
   return { ...term, mentions: [], groups: new Set(), neighbours: new Set(), kin: new Set() };
 }
 

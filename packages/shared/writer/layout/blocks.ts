@@ -22,11 +22,15 @@ export type Block = {
 };
 
 const RANK = { capitals: 7, plainHeading: 8, text: 10, item: 20 };
+/** A symbol and its name: "β transmission coefficient". */
+const LEGEND = /^(?:[α-ωΓ-Ω](?:_\w)?|[a-zA-Z]_\w) (?!is |are )[(\p{L})-]{3,}(?: [(\p{L})-]{2,}){1,4}$/u;
 const RULE = /^[-=_*+|: ]{3,}$/;
 
 function stressedIn(text: string): string[] {
   const marked = text.replace(/<\/?(?:b|strong|mark|u)>|__|==/g, '**');
-  const spans = [...marked.matchAll(/\*{2,3}([^*]{2,60})\*{2,3}|(?<![*\w])\*([^*\s][^*]{1,40})\*(?!\*)/g)];
+  const spans = [
+    ...marked.matchAll(/\*{2,3}([^*]{2,60})\*{2,3}|(?<![*\w])\*([^*\s]{2,25}(?: [^*\s]{4,25})?)\*(?!\*)/g),
+  ];
   return spans.map((span) => withoutMarkup(span[1] ?? span[2] ?? '').replace(/[:.,：]$/, '')).filter(Boolean);
 }
 
@@ -94,7 +98,11 @@ export function blocksOfPage({ number, text }: NotePage): Block[] {
     const next = lines[at + 1];
     if (RULE.test(line.text)) return;
     const cells = cellsOf(line);
-    if (cells.length) {
+    if (LEGEND.test(cells[0] ?? line.text)) {
+      for (const cell of cells.length ? cells : [line.text]) {
+        if (LEGEND.test(cell)) blocks.push(blockOf({ ...line, text: cell.replace(' ', ': ') }, number, {}));
+      }
+    } else if (cells.length) {
       const above = previous?.kind === 'row' && !line.isSpaced ? previous : null;
       const block = blockOf(line, number, { kind: 'row', cells, text: cells.filter(Boolean).join(' – '), rank: 99 });
       const namesColumns = cells.length > 2 || (next !== undefined && RULE.test(next.text));

@@ -5,7 +5,7 @@ import type { Block } from './blocks';
 const NUMBERING =
   /^(?:(?:[a-z]{2,6} ?(?:\d{3}\w?)?[ :–-]+)?(?:chapter|ch\.?|lecture|lec|week|unit|topic|section|part|module|lesson|slide|kapitel|chapitre|tema) ?\d+[\d.]*\s*[-–—:.]?\s*|\d{1,2}(?:\.\d+)*[.)]?\s+|[IVX]{1,4}\.\s+)/i;
 const SAYS_NOTHING =
-  /^(?:introduction|intro|overview|summary|conclusions?|notes?|background|key (?:terms|points|concepts|ideas)|definitions?|glossary|vocab(?:ulary)?|terminology|examples?|recap|review|abstract|misc|other|basics|steps|procedure|methods?|results|discussion)$/i;
+  /^(?:introduction|intro|overview|summary|conclusions?|notes?|background|key (?:terms|points|concepts|ideas)|definitions?|glossary|vocab(?:ulary)?|terminology|examples?|recap|review|abstract|misc|other|basics|steps|procedure|methods?|results|discussion|.*(?:\.\.\.|…))$/i;
 
 /** "THE STAMP ACT" becomes "The Stamp Act"; a lone word may be an acronym, and stays. */
 function calmed(title: string): string {
@@ -25,7 +25,12 @@ export const capitalised = (text: string): string =>
 /** A heading without its numbering, shouting and trailing marks. */
 export const titleOf = (heading: string): string =>
   capitalised(
-    calmed(heading.slice(0, 200).replace(NUMBERING, ''))
+    heading
+      .slice(0, 200)
+      .replace(NUMBERING, '')
+      .split(/( [-–] ?|: )/)
+      .map(calmed)
+      .join('')
       .replace(/\(?\b(?:cont(?:inued|'d|d|\.)|\d+ ?(?:\/|of) ?\d+)\)?$/i, '')
       .replace(/[\s:：#.!–-]+$/, '')
       .trim(),

@@ -19,7 +19,8 @@ export const PLAIN_NOUNS =
   structure student study stuff subject substance summary surface system table task technique term text thing time today
   top topic total type understanding unit use value variety version view way week whole word work world year something
   anything everything nothing someone anyone everyone definition pro con tip goal aim key def eg ie etc overview
-  symptom treatment formula equation warning remember important reminder nb ex q a`);
+  company firm customer consumer buyer shopper patient government economist sociologist psychologist historian artist
+  child adult user worker supermarket opposite introduction fraction interest symptom treatment formula equation warning remember important reminder nb ex q a`);
 
 /** Adjectives that pick out or judge a thing without being part of its name. */
 export const PLAIN_ADJECTIVES = setOf(`able actual additional appropriate available bad basic best better big certain
@@ -28,12 +29,13 @@ export const PLAIN_ADJECTIVES = setOf(`able actual additional appropriate availa
   key large larger largest last late later latter least less little low lower main major many more most much multiple
   necessary new next numerous old only original other overall own particular possible previous prominent real recent
   remaining same separate several significant similar simple single slight small smaller so-called special such tiny
-  total typical unique usual various very whole first second third fourth entire rich`);
+  total typical unique usual various very whole first second third fourth rich older newer regular effective over softer harder steep natural repeated existing poor strong weak long
+  short serious modern`);
 
 /** Verbs of academic prose that the tagger takes for nouns. */
 export const VERBS = setOf(`absorb activate affect bind catalyse catalyze cause connect consist contain control convert
   define denote depend describe destroy detect determine digest emit enable encode excrete generate handle hold induce
-  inhibit involve lack maintain mediate occur oppose prevent produce protect provide reduce refer regulate represent
+  inhibit involve lack need maintain mediate occur oppose prevent produce protect provide reduce refer regulate represent
   require secrete stimulate suffer synthesise synthesize transmit`);
 
 /** Words whose opposite makes a statement false. The first of each pair means more. */

@@ -66,13 +66,33 @@ Mercury,Venus,Mars,Jupiter,Saturn,Uranus,Neptune
 crust,mantle,outer core,inner core
 lithosphere,atmosphere,hydrosphere,biosphere
 troposphere,stratosphere,mesosphere,thermosphere
+hydraulic action,abrasion,attrition,corrosion
+traction,saltation,suspension,solution
+oxbow lake,meander,floodplain,delta,gorge,waterfall,levee
+agonists,antagonists,enzymes,carrier proteins
+bioavailability,half-life,clearance,potency,therapeutic index
+morphine,naloxone,warfarin,aspirin,penicillin,paracetamol
+albumin,fibrinogen,haemoglobin,collagen,myosin
+atomicity,consistency,isolation,durability
+Impressionism,Cubism,Surrealism,Fauvism,Romanticism,Baroque
+price skimming,penetration pricing,cost-plus pricing,competitive pricing
+segmentation,positioning,targeting,diversification
+sole trader,partnership,limited company,franchise,cooperative
+incidence,prevalence,mortality,attack rate
+melody,harmony,rhythm,timbre,tempo
+phonology,morphology,syntax,semantics,pragmatics
 erosion,weathering,deposition,subduction,uplift
 granite,basalt,limestone,sandstone,marble
 seismometer,barometer,thermometer,anemometer,hygrometer
 mean,median,mode,variance,standard deviation
 derivative,integral,limit,asymptote
 inflation,deflation,unemployment,recession,economic growth
-demand,supply,revenue,profit,cost
+demand,supply,price,revenue,profit,utility
+quantity demanded,quantity supplied,market demand,consumer surplus
+demand schedule,demand curve,supply schedule,budget constraint
+law of demand,law of supply,law of diminishing returns,elasticity of demand
+focus,epicentre,fault line,aftershock
+continental drift,seafloor spreading,uniformitarianism,isostasy
 monopoly,oligopoly,perfect competition,monopsony
 tariffs,quotas,subsidies,embargoes
 interest rates,exchange rates,tax rates,wages

@@ -51,7 +51,7 @@ export function conceptOf(statement: Statement, { mentionsIn }: Knowledge, fallb
     .map(({ term }) => term)
     .filter(({ kind }) => kind !== 'place')
     .sort((a, b) => b.weight - a.weight);
-  return terms[0] && terms[0].weight >= 2 ? terms[0].text : (statement.sentence.topic ?? terms[0]?.text ?? fallback);
+  return terms[0] && terms[0].weight >= 2.1 ? terms[0].text : (statement.sentence.topic ?? terms[0]?.text ?? fallback);
 }
 
 const CUTS = [
@@ -59,7 +59,8 @@ const CUTS = [
   /, (?:and|but|which|so|such as|including|while|e\.?g\b|\w+ing)|,? (?:such as|e\.?g\.?|because|so that|in order to|as well as) | ?— ?|: |，/g,
   /,? and (?=\w+s (?:the|an?|in|to)\b|is |are |can )| (?:until|while|by \w+ing|using) /g,
 ];
-const DANGLING = /\b(?:an?|the|of|to|that|which|is|are|in|by|with|for|and|or|either|both|between|when|if)$/i;
+const DANGLING =
+  /\b(?:an?|the|of|to|that|which|is|are|in|by|with|for|and|or|either|both|between|when|if|example|instance)$/i;
 
 /** The text, or its opening up to a clause boundary, within `most` characters. Null where no cut keeps its sense. */
 export function shortened(text: string, most: number): string | null {

@@ -79,12 +79,7 @@ function askForDescription(gist: Gist, pool: readonly Gist[], knowledge: Knowled
         ? `“${term.text}”`
         : term.text
       : (statement.text.toLowerCase().startsWith(article + term.text.toLowerCase()) ? article : '') + term.text;
-  const isSymbol = knowledge.isEnglish && gist.description.group === 'symbols';
-  const prompt = isSymbol
-    ? `How is ${name} written?`
-    : source === 'predicate'
-      ? `Which is true of ${name}?`
-      : knowledge.phrases.whichDescription(name);
+  const prompt = source === 'predicate' ? `Which is true of ${name}?` : knowledge.phrases.whichDescription(name);
   const merit = (source === 'predicate' ? 2.4 : 3.9) + mean(others.map((other) => likenessTo(gist, other)));
   return candidate(mcq(prompt, gist.text, wrong), term.text, [statement], merit, quoteFor(gist.description));
 }
@@ -97,7 +92,10 @@ function matchOf(run: readonly Gist[], knowledge: Knowledge): Candidate | null {
   if (!first || gists.length < 3) return null;
   const pairs = gists.map(({ description, text }) => ({ left: capitalised(description.term.text), right: text }));
   const { statement, term, source } = first.description;
-  const merit = (source === 'predicate' ? 3 : 4.3) + mean(gists.slice(1).map((other) => likenessTo(first, other)));
+  const isMixed = gists.some(({ description }) => description.group !== first.description.group);
+  const merit =
+    (source === 'predicate' ? 3.4 : isMixed ? 3.6 : 4.6) +
+    mean(gists.slice(1).map((other) => likenessTo(first, other)));
   const facts = gists.map(({ description }) => description.statement);
   const quote = gists
     .map(({ description }) => quoteFor(description).replace('\n', ': '))
@@ -118,7 +116,8 @@ function gistsOf(descriptions: readonly Description[], most: number): Gist[] {
   return descriptions.flatMap((description) => {
     const text = gistOf(description, most);
     const isVague =
-      description.source !== 'entry' && (rootsOf(text ?? '').length < 3 || description.statement.flaw > 1.5);
+      description.source !== 'entry' &&
+      (/^When /.test(text ?? '') || rootsOf(text ?? '').length < 3 || description.statement.flaw > 1.5);
     return text && !isVague ? [{ description, text }] : [];
   });
 }
@@ -138,9 +137,13 @@ const NEARBY = 12;
 
 /** Asks for a term from its description and the other way round, and matches several of each. */
 export const descriptionQuestions: Maker = function* (knowledge) {
-  for (const description of knowledge.descriptions) yield askForTerm(description, knowledge);
-  for (const pool of poolsOf(knowledge.descriptions)) {
-    const gists = gistsOf(pool, 80);
+  const sameText = groupBy(knowledge.descriptions, ({ text }) => text);
+  const descriptions = knowledge.descriptions.filter(({ text, term }) =>
+    sameText.get(text)?.every((other) => other.term === term),
+  );
+  for (const description of descriptions) yield askForTerm(description, knowledge);
+  for (const pool of poolsOf(descriptions)) {
+    const gists = gistsOf(pool, 80).filter(({ description }) => description.group !== 'symbols');
     for (const [at, gist] of gists.entries()) {
       yield askForDescription(gist, gists.slice(Math.max(0, at - NEARBY), at + NEARBY), knowledge);
     }

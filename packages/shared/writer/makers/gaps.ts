@@ -74,9 +74,13 @@ export function fixOf(
   if (!isFree || text.length > 170 || statement.flaw > 0.7 || !SENTENCE_END.test(text) || /, (?:or|also) /.test(text))
     return null;
   const needsArticle = /\ban? $/i.test(text.slice(0, start));
-  const planted = wrong.find((option) => !needsArticle || articleFor(option) === articleFor(key));
+  const planted = wrong.find(
+    (option) =>
+      !needsArticle || (articleFor(option) === articleFor(key) && !/(?:nce|ity|ing|ism|sis|ss)$/.test(option)),
+  );
   if (!planted) return null;
   const opening = start === 4 && text.startsWith('The ') ? 'The ' : '';
+  if (/\bthe $/i.test(text.slice(0, start)) && /(?:sis|ism)$/.test(planted)) return null;
   const cased = (option: string) => (start === 0 ? capitalised(option) : opening + option);
   const before = opening ? [] : piecesOf(statement, 0, start, knowledge);
   const spans = [...before, cased(planted) + mark, ...piecesOf(statement, end + mark.length, text.length, knowledge)];

@@ -16,13 +16,28 @@ function listUnder(holder: Block, { statementsIn }: Knowledge): List[] {
   const isPoint = ({ kind, text }: Block, at: number) =>
     kind === 'item' || (kind === 'text' && at === 0 && text.length < 300 && holder.kind === 'heading');
   const items = holder.children.filter(isPoint);
-  if (!items.length || title.length > 50 || !isTelling(title) || /[?.]$/.test(title)) return [];
+  if (
+    !items.length ||
+    title.length > 50 ||
+    /^\d| includes?$| are$/.test(holder.text.replace(/^\d[\d.]* (?=\p{Lu})|:$/gu, '')) ||
+    !isTelling(title) ||
+    /[?.]$/.test(title)
+  )
+    return [];
   const points = items.flatMap((item) => {
     const [statement] = statementsIn.get(item) ?? [];
     const text = statement && statement.flaw < 2.5 && shortened(statement.sentence.text, 80);
-    return text && !item.children.length && !holdsPhrase(text, title) ? [{ text: capitalised(text), statement }] : [];
+    return text &&
+      /^[\p{L}\d]/u.test(text) &&
+      rootsOf(text).length >= (text.split(' ').length <= 2 ? 1 : 2) &&
+      !item.children.length &&
+      !holdsPhrase(text, title)
+      ? [{ text: capitalised(text), statement }]
+      : [];
   });
-  const isOfMembers = items.length >= 3 && items.every(({ text }) => text.split(' ').length <= 4 && isName(text));
+  const isOfMembers =
+    items.length >= 2 &&
+    items.every(({ text }) => text.split(' ').length <= 4 && /^\D/.test(text) && !/[.!]$/.test(text));
   return points.length
     ? [{ title, holder, points, isOfMembers, roots: new Set(items.flatMap(({ text }) => rootsOf(text))) }]
     : [];
@@ -45,10 +60,11 @@ function* askWhatBelongs(list: List, others: readonly List[], knowledge: Knowled
       .slice(0, 3)
       .map(({ text }) => text);
     const isAbout =
-      knowledge.isEnglish && !list.isOfMembers && isName(list.title) && !/s$|s (?:of|for) /.test(list.title);
+      knowledge.isEnglish && !list.isOfMembers && isName(list.title) && !/s$| (?:of|for) /.test(list.title);
     const prompt = isAbout ? `Which is true of “${list.title}”?` : knowledge.phrases.whichBelongs(list.title);
+    const isContrast = alike.filter(({ holder }) => holder.parent === list.holder.parent).length * 2 > alike.length;
     const merit =
-      5.9 -
+      (isContrast ? 5.9 : 4.6) -
       at * 0.3 -
       (point.statement.sentence.block.kind === 'item' ? 0 : 2) -
       (rootsOf(point.text).length < 2 ? 0.6 : 0);
@@ -63,9 +79,11 @@ function* askWhatBelongs(list: List, others: readonly List[], knowledge: Knowled
 }
 
 function* askWhoseItIs(list: List, others: readonly List[], knowledge: Knowledge): Generator<Candidate> {
-  const titles = others
-    .filter(({ title, isOfMembers, points }) => isName(title) && !isOfMembers && !points.every(isEntry))
-    .map(({ title }) => title);
+  const isLike = (title: string) => Number(/\p{Ll}/u.test(title) === /\p{Ll}/u.test(list.title));
+  const named = others.filter(
+    ({ title, isOfMembers, points }) => isName(title) && !isOfMembers && !points.every(isEntry),
+  );
+  const titles = [...new Set(named.map(({ title }) => title))].sort((a, b) => isLike(b) - isLike(a));
   if (list.isOfMembers || !isName(list.title)) return;
   for (const point of list.points.filter(
     (each) => !isEntry(each) && isOwn(each, others) && rootsOf(each.text).length >= 3,
@@ -107,7 +125,7 @@ export const listQuestions: Maker = function* (knowledge) {
   const lists = knowledge.blocks.flatMap((block) => listUnder(block, knowledge));
   for (const siblings of groupBy(lists, ({ holder }) => holder.parent).values()) {
     for (const [at, list] of siblings.entries()) {
-      const [pool, place] = siblings.length > 2 ? [siblings, at] : [lists, lists.indexOf(list)];
+      const [pool, place] = siblings.length > 3 ? [siblings, at] : [lists, lists.indexOf(list)];
       const isNested = (one: List, other: List) => ancestorsOf(one.holder).includes(other.holder);
       const others = [1, -1, 2, -2, 3, -3, 4, -4]
         .flatMap((step) => pool[place + step] ?? [])

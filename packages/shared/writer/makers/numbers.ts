@@ -3,12 +3,12 @@ import { rootsOf } from '../../gate/words';
 import { TRENDS } from '../lexicon/common';
 import type { Statement } from '../prose/statements';
 import { candidate, conceptOf, mcq, type Maker } from './candidate';
-import { stemOf } from './gaps';
+import { fixOf, stemOf } from './gaps';
 
 export const YEAR =
   /(?<![\d.,£$€-]|\d–)\b(?:1\d|20)\d\d\b(?![.,]\d|[-–]\d| ?(?:%|[a-zμ]{1,2}\b(?<!in|to|by|as|at|on|of|he|it|an?|is)|people|troops|years|times))/g;
 const QUANTITY =
-  /(?<![\p{L}\d.,/^–-])(\d{1,3}(?:,\d{3})+|\d+(?:\.\d+)?)(?:[-–](\d+(?:\.\d+)?))?( ?(?:%|°[CF]?|percent\b)| (?:[kcmμn]?(?:m|g|[lL]|s|V|Hz)|sec|min|(?:second|minute|hour|day|week|month|year|time|item|bit|byte|degree|million|billion|wire|bond|gram|lit(?:er|re))s?|people|pairs|chromosomes)\b)/gu;
+  /(?<![\p{L}\d.,/^–-])(\d{1,3}(?:,\d{3})+|\d+(?:\.\d+)?)(?:[-–](\d+(?:\.\d+)?))?( ?(?:%|°[CF]?|percent\b)| (?:[kcmμn]?(?:m|g|[lL]|s|V|Hz)|sec|min|(?:second|minute|hour|day|week|month|year|time|item|bit|byte|degree|million|billion|wire|bond|gram|lit(?:er|re))s?|people|pairs|chromosomes|BCE?|AD|CE)\b)/gu;
 const COUNT =
   /\b(?:has|have|are|of|into|contains?|uses?) (two|three|four|five|six|seven) (?:(?:main|major|basic|distinct) )?\p{L}{3,}s\b(?![:—]|,? (?:called|namely))/gu;
 const COUNTS = ['two', 'three', 'four', 'five', 'six', 'seven', 'eight'];
@@ -21,20 +21,16 @@ function around<Value>(below: readonly Value[], above: readonly Value[], random:
 
 function otherYears(year: number, random: Random): string[] {
   const step = 2 + Math.floor(random() * 3);
-  const years = (sign: number) => [1, 2, 3].map((times) => year + sign * (times * step - (times % 2)));
+  const years = (sign: number) => [1, 2, 3].map((times) => year + sign * times * step);
   return around(years(-1), year > 2010 ? [] : years(1), random).map(String);
 }
 
 function otherAmounts([, low = '', high, unit = '']: RegExpMatchArray, random: Random): string[] {
   const value = Number(low.replace(/,/g, ''));
   const decimals = low.split('.')[1]?.length ?? 0;
-  const grain = decimals
-    ? 10 ** -decimals
-    : 10 ** (/0*$/.exec(low.replace(/,/g, ''))?.[0].length ?? 0) / (value % 10 || value < 20 ? 1 : 2);
-  const step =
-    value === 10
-      ? 2
-      : Math.max(1, Math.round(Number((value * (unit.includes('°') ? 0.1 : 0.25)).toPrecision(1)) / grain)) * grain;
+  const grain = decimals ? 10 ** -decimals : value % 10 ? 1 : 10 ** Math.max(0, Math.floor(Math.log10(value || 1)) - 1);
+  const spread = /BC|AD|CE/.test(unit) ? Math.min(20, value / 6) : value * (unit.includes('°') ? 0.1 : 0.25);
+  const step = Math.max(1, Math.round(Number(spread.toPrecision(1)) / grain)) * grain;
   const written = (amount: number) =>
     low.includes(',') ? String(amount).replace(/\B(?=(\d{3})+$)/g, ',') : amount.toFixed(decimals);
   const width = Number(high) - value;
@@ -62,7 +58,9 @@ function trendsIn({ tokens }: Statement): Figure[] {
 function figuresIn(statement: Statement, isEnglish: boolean): Figure[] {
   const { text } = statement;
   const random = seededRandom(text);
-  const years = [...text.matchAll(YEAR)].filter(({ index }) => !/\([^)]*$/.test(text.slice(0, index)));
+  const years = [...text.matchAll(YEAR)].filter(
+    ({ index }) => !/\([^)]*$|(?:such as|about|over|than) $/.test(text.slice(0, index)),
+  );
   const amounts = [...text.matchAll(QUANTITY)];
   const figures = [
     ...years.map(({ 0: key, index }) => ({
@@ -102,12 +100,12 @@ export const numberQuestions: Maker = function* (knowledge) {
       const dated = /^_+(?::| [-–—]) (.+?)\.?$/.exec(stem.replace(/^[^_]*: (?=_)/, ''))?.[1];
       const prompt = dated && knowledge.isEnglish && /^\d{4}$/.test(key) ? `Which year goes with “${dated}”?` : stem;
       const flaw = dated ? 0 : statement.flaw + (rootsOf(stem).length < 4 ? 1 : 0);
-      yield candidate(
-        mcq(prompt, key, wrong),
-        conceptOf(statement, knowledge, dated ?? key),
-        [statement],
-        merit - flaw,
-      );
+      const concept = conceptOf(statement, knowledge, dated ?? key);
+      yield candidate(mcq(prompt, key, wrong), concept, [statement], merit - flaw);
+      // A lone number in a sentence would be the obvious thing to tap.
+      const isFixable = knowledge.isEnglish && merit >= 5.4 && (statement.text.match(/\d+\S* \D/g)?.length ?? 0) > 1;
+      if (isFixable)
+        yield fixOf({ statement, start, end: start + key.length, key, wrong }, concept, merit - flaw, knowledge);
     }
     yield null;
   }

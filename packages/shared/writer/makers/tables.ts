@@ -54,6 +54,16 @@ function* askOfRows(titles: readonly string[], rows: readonly Row[], { isEnglish
 
 /** Each column is a thing, and each row compares them. A wrong option is true of another column only. */
 function* askOfColumns(titles: readonly string[], rows: readonly Row[], { isEnglish, phrases }: Knowledge) {
+  for (const row of rows) {
+    const pairs = titles.slice(1).map((left, at) => ({ left, right: cellOf(row, at + 1) }));
+    yield candidate(
+      { type: 'match', payload: { prompt: `${row.name}: ${phrases.match}`, pairs } },
+      row.name,
+      [row.statement],
+      7.5,
+      `${titles.filter(Boolean).join(' – ')}\n${row.statement.quote}`,
+    );
+  }
   for (const [at, row] of rows.entries()) {
     const column = 1 + (at % (titles.length - 1));
     const rival = column === 1 ? 2 : 1;

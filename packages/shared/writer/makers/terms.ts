@@ -13,7 +13,13 @@ const UNCOUNTED = /(?:back|ation|ing|ment|energy|memory|tissue|storage|ence)$/;
 function asQuestion(stem: string, { term, statement, from, to }: Mention, options: readonly string[]): string {
   const predicate = /^(?:The |A\(n\) )?_+ (.*)$/.exec(stem)?.[1];
   const verb = statement.tokens[verbAfterSubject(statement.tokens, { from, to }) ?? -1]?.text;
-  if (!predicate || !verb || /[;:]|, (?:and|but|so|while|whereas) |\. /.test(predicate)) return stem;
+  if (
+    !predicate ||
+    !verb ||
+    /^\S+ not |^\w+n['’]t /.test(predicate) ||
+    /[;:]|, (?:and|but|so|while|whereas) |\. /.test(predicate)
+  )
+    return stem;
   const heads = new Set(options.map((option) => option.split(' ').at(-1)?.toLowerCase()));
   const [head] = heads;
   const asker =
@@ -30,14 +36,14 @@ function pointednessOf(mention: Mention, stem: string, knowledge: Knowledge): nu
   const { statement, term, start, end } = mention;
   const [before, after] = [statement.text.slice(0, start), statement.text.slice(end)];
   const cues = rootsOf(stem.replace(BLANK, '')).length;
-  if (cues < 3) return -Infinity;
+  const isSubjectOnly = verbAfterSubject(statement.tokens, mention) !== null;
+  if (cues < (isSubjectOnly && term.weight >= 2.8 ? 2 : 3)) return -Infinity;
   if (knowledge.introduced.get(statement)?.includes(term)) return 2;
   const isExample = /(?:such as|including|like|e\.?g\.?,?|for example,?) [^.;]*$|\([^)]*$/.test(before);
   const isListed =
     (/(?:,| and| or) (?:the |an? )?$/.test(before) && mention.from > 2) ||
     /^(?:,? (?:and|or) (?!is|are|\w+s (?:the|an?) ))/.test(after);
-  const isSubject =
-    verbAfterSubject(statement.tokens, mention) !== null || /^(?:During|In|At|Under) (?:the )?$/.test(before);
+  const isSubject = isSubjectOnly || (/^(?:During|In|At|Under) (?:the )?$/.test(before) && /^[, ]/.test(after));
   const isQualified =
     (statement.tokens[mention.from]?.isJoined && statement.tokens[mention.from - 1]?.role === 'adjective') ||
     /^ of /.test(after);
@@ -52,7 +58,7 @@ function pointednessOf(mention: Mention, stem: string, knowledge: Knowledge): nu
     (isQualified ? 0.7 : 0) +
     (cues < 5 ? 0.5 : 0) +
     (isCommonplace ? 1.5 : 0);
-  return (isSubject ? 0.6 : 0) + (anchors.length ? 0.2 : -0.6) - faults;
+  return (isSubject ? 0.6 : 0) + (anchors.length || (isSubject && cues >= 4) ? 0.2 : -0.6) - faults;
 }
 
 function* questionsOn(mention: Mention, knowledge: Knowledge): Generator<Candidate | null> {
@@ -66,12 +72,14 @@ function* questionsOn(mention: Mention, knowledge: Knowledge): Generator<Candida
   const rivalry = rivalsFor(term, { cue: stem, statement, key, mustAgree: true }, knowledge);
   if (!rivalry) return;
   const { wrong, likeness } = rivalry;
-  const merit = Math.min(term.weight, 4) * 0.65 + likeness + pointedness - statement.flaw;
+  const isEveryday =
+    knowledge.isEnglish && term.stress < STRESS.listed && !term.isRare && !key.includes(' ') && likeness < 3;
+  const merit = Math.min(term.weight, 4) * 0.65 - (isEveryday ? 1 : 0) + likeness + pointedness - statement.flaw;
   const concept = term.weight >= STRESS.bold ? term.text : conceptOf(statement, knowledge, term.text);
   const prompt = knowledge.isEnglish ? asQuestion(stem, mention, [key, ...wrong]) : stem;
   yield candidate(mcq(prompt, key, wrong), concept, [statement], merit);
-  if (knowledge.isEnglish && pointedness >= 0.8 && likeness >= 3)
-    yield fixOf({ statement, start, end, key, wrong }, concept, merit - 0.5, knowledge);
+  if (knowledge.isEnglish && pointedness >= 0.2 && likeness >= 3)
+    yield fixOf({ statement, start, end, key, wrong }, concept, merit - 0.2, knowledge);
 }
 
 /** Asks for the key terms of each statement. */
@@ -82,7 +90,7 @@ export const termQuestions: Maker = function* (knowledge) {
   const leading = new Set(knowledge.leading);
   for (const [statement, mentions] of knowledge.mentionsIn) {
     if (statement.flaw > 3 || entries.has(statement) || statement.sentence.block.kind === 'row') continue;
-    const askable = mentions.filter(({ term, isWhole }) => isWhole && term.weight >= 0.9 && leading.has(term));
+    const askable = mentions.filter(({ term, isWhole }) => isWhole && term.weight >= 0.8 && leading.has(term));
     for (const mention of askable.sort((a, b) => b.term.weight - a.term.weight).slice(0, MOST_A_STATEMENT)) {
       yield* questionsOn(mention, knowledge);
     }

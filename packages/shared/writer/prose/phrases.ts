@@ -1,7 +1,7 @@
 import { isFunctionWord } from '../../gate/language';
 import { numberless } from '../../gate/words';
 import { PLAIN_ADJECTIVES } from '../lexicon/common';
-import { isFinite, type Token } from './tagger';
+import { isAuxiliary, isFinite, type Token } from './tagger';
 
 /** A run of tokens, both ends included. */
 export type Span = { from: number; to: number };
@@ -14,6 +14,8 @@ const isCapital = (token: Token | undefined) =>
 const isNominal = (token: Token | undefined) =>
   (token?.role === 'noun' || token?.role === 'adjective') && !/['’]s$/.test(token.text.replace(/^\p{Lu}.*/u, ''));
 
+const NAMED_BY_OF =
+  /^(?:law|theory|principle|doctrine|rule|balance|division|separation|conservation|force|means|terms)$/;
 const isLeadIn = (word: string) => PLAIN_ADJECTIVES.has(numberless(word)) || /^(?:word|term)$/.test(word);
 
 /** Runs of adjectives and nouns that end in a noun, without the adjectives that are no part of a name. */
@@ -31,6 +33,10 @@ export function nounPhrasesOf(tokens: readonly Token[]): Span[] {
     while (to >= from && tokens[to]?.role !== 'noun') to--;
     while (from < to && isLeadIn(tokens[from]?.text.toLowerCase() ?? '')) from++;
     if (to >= from && to - from < 4) spans.push({ from, to });
+    const before = spans.at(-2);
+    const isNamedIdea =
+      tokens[from - 1]?.text === 'of' && before?.to === from - 2 && NAMED_BY_OF.test(tokens[from - 2]?.text ?? '');
+    if (isNamedIdea && spans.at(-1)?.from === from) spans.push({ from: from - 2, to });
   }
   return spans;
 }
@@ -48,7 +54,7 @@ export function namesOf(text: string, tokens: readonly Token[]): Span[] {
     if (!isCapital(tokens[at]) && !isOrdinal) continue;
     const mayOpenName =
       tokens[0]?.role === 'noun' ||
-      (/^(?:verb|adjective)$/.test(tokens[0]?.role ?? '') && tokens[1]?.tags.has('Person'));
+      (/^(?:verb|adjective)$/.test(tokens[0]?.role ?? '') && (tokens[1]?.tags.has('Person') || isFinite(tokens[2])));
     if (at === 0 && !isOrdinal && !mayOpenName) continue;
     const from = at;
     for (;;) {
@@ -66,5 +72,13 @@ export function namesOf(text: string, tokens: readonly Token[]): Span[] {
 export function verbAfterSubject(tokens: readonly Token[], { from, to }: Span): number | null {
   if (from > 1 || (from === 1 && !/^(?:the|an?)$/i.test(tokens[0]?.text ?? ''))) return null;
   const verb = tokens[to + 1]?.role === 'adverb' ? to + 2 : to + 1;
-  return tokens[to + 1]?.isJoined && isFinite(tokens[verb]) ? verb : null;
+  const [word, after] = [tokens[verb], tokens[verb + 1]];
+  if (!tokens[to + 1]?.isJoined || !isFinite(word) || (after && !after.isJoined && !isAuxiliary(word))) return null;
+  // In "Drugs given by mouth are…" the first verb only describes the subject.
+  const later = tokens
+    .slice(verb + 1)
+    .find((token) => isAuxiliary(token) || /^(?:and|but|that|which|who|when|because)$/.test(token.text));
+  const isParticiple =
+    /(?:ed|en)$/.test(word?.text ?? '') && /^(?:link|adverb)$/.test(after?.role ?? '') && isAuxiliary(later);
+  return isParticiple ? null : verb;
 }

@@ -15,33 +15,39 @@ export type Statement = {
 };
 
 const OPENER =
-  /^(?:(?:however|therefore|thus|conversely|moreover|furthermore|in addition|additionally|also|finally|similarly|likewise|in contrast|by contrast|on the other hand|in fact|indeed|consequently|as a result|in other words|that is|in general|in particular|accordingly|nevertheless|meanwhile|instead|later|eventually|again|now|okay|well|basically|today|of course|for example|for instance|note|nb|remember|important)[,:] |(?:and|but|so|yet|then|however|thus|note that|remember that|recall that) )+/i;
+  /^(?:(?:however|therefore|thus|conversely|moreover|furthermore|in addition|additionally|also|finally|similarly|likewise|in contrast|by contrast|on the other hand|in fact|indeed|consequently|as a result|in other words|that is|in general|in particular|accordingly|nevertheless|meanwhile|instead|later|eventually|again|now|okay|well|basically|today|of course|for example|for instance|note|nb|remember|important)[,:] |(?:and|but|so|yet|then|however|thus|instead(?! of)|note that|remember that|recall that) )+/i;
+const PREAMBLE = /^.{0,160}\b(?:[Yy]ou|[Ww]e) (?:will |can |to |now )?(?:learn|know|recall|saw|see|note) that /;
 const INTERJECTION =
   /, (?:however|for example|for instance|by contrast|in contrast|on the other hand|in turn|of course|you know|therefore),| (?:also|thus|therefore|sort of|kind of)(?<!(?:but|not|a|the|this|what|any) (?:also|sort of|kind of))(?= (?!called|known|referred))| \((?:see|to be|as|pro tip|cf)\b[^()]*\)/g;
-const JOINT = /; (?:however, )?|: |, (?:okay, |you know, )?(?:and so|and then|and|but|while|whereas|so),? (?=\S)/g;
+const JOINT =
+  /; (?:however, )?|: |, (?:okay, |you know, )?(?:and so|and then|and|but|while|whereas|so),? (?=\S)| and so /g;
 /** Past this length a sentence is speech, which is cut at every new clause. */
 const RUN_ON = 230;
 
 const UNUSABLE =
-  /\?|\b(?:I|[Ww]e|[Oo]ur|[Ll]et['’]s|us|me|my)\b(?<!(?:War|[Pp]hase|[Tt]ype|[a-z]ase|[A-Z][a-z]+) I)|\b(?:[Tt]his|[Tt]hese|[Hh]ere|the (?:former|latter|above|following))\b|^(?:It|Its|They|Their|He|She|His|Her|That|Those|Such|Both|Others?|Another|One|There['’]s|Which|Each of|Imagine|Suppose|Consider|Let|Assume)\b|[:：]$|\b(?:photograph|video|website)\b.* show/;
+  /\?|\b(?:I|[Ww]e|[Oo]ur|[Ll]et['’]s|us|me|my)\b(?<!(?:War|[Pp]hase|[Tt]ype|[a-z]ase|[A-Z][a-z]+) I)|\b(?:[Tt]his|[Tt]hese|[Hh]ere|the (?:former|latter|above|following))\b|^(?:It|Its|They|Their|He|She|His|Her|That|Those|Such|Both|Others?|Another|One|There['’]s|Which|Where|Sometimes \w+s to|Hello|Welcome|Each of|Imagine|Suppose|Consider|Let|Assume)\b|[:：]$|\b(?:photograph|video|website)\b.* show/;
 const FLAWS: [RegExp, number][] = [
   [/\byour?\b/i, 1.5],
   [
     /\b(?:that|those|the same|such an?) (?:time|year|point|case|stage|way|area|act)\b|\b(?:next|following|previous) (?:day|year)|^The (?:issue|condition|process|result|problem|reason) /,
     2,
   ],
-  [/^(?:\S+ ){0,3}(?:it|they|them|he|she|his|her|their)\b/, 2.5],
+  [/^(?:\S+ ){0,3}(?:it|they|them|he|she|his|her|their)\b|\b(?:all|do|does) that\b|\bit,? it\b/, 2.5],
   [/\b(?:again|then|still|another|later|earlier|as well)\b/, 0.7],
   [
-    /\b(?:might|perhaps|probably|maybe|really|pretty|stuff|things?|important|interesting|obvious|fundamental|useful|prominent|anything|little bit|cute|usual)\b|!/,
+    /\b(?:might|perhaps|probably|maybe|really|pretty|stuff|things?|important|interesting|obvious|fundamental to|final essential|arguably|somewhat|useful|prominent|anything|little bit|cute|usual)\b|!/,
     1.5,
   ],
-  [/\b(?:not|no|never|cannot)\b|n['’]t\b/, 1.2],
+  [/\b(?:not|no|never|cannot)\b|n['’]t\b/, 0.9],
   [/^[^“"]*[“"][^”"]*$|^[^(]*\)|\([^)]*$/, 3],
 ];
 
 function withoutAsides(clause: string): string {
-  const opened = clause.replace(OPENER, '').replace(/\b(calls?) this (?=\w+ \w+.* the )/, '$1 the ');
+  const opened = clause
+    .replace(PREAMBLE, '')
+    .replace(OPENER, '')
+    .replace(/^[¹²³⁴⁵⁶⁷⁸⁹]+| \([^()]*\b(?:I|we|you|although)\b[^()]*\)/g, '')
+    .replace(/\b(calls?) this (?=\w+ \w+.* the )/, '$1 the ');
   const keepsComma = /^(?:In|At|On|For|During|When|If) /.test(opened);
   return opened.replace(INTERJECTION, (aside) => (keepsComma && aside.startsWith(',') ? ',' : ''));
 }
@@ -89,8 +95,9 @@ function clausesOf(text: string, tokens: readonly Token[]): string[] {
     const after = tokens.filter((token) => token.start >= index + joint.length);
     const isSure = joint.startsWith(';') && !/\([^)]*$|:/.test(head) && after.some(isFinite);
     const isWhole = !isOpen && before.length >= 4 && before.some(isFinite);
-    const isSpoken = text.length > RUN_ON && /\b(?:I|we|you)\b|and so/.test(text);
-    if (!isSure && !((isWhole || isSpoken) && opensClause(after))) continue;
+    const isSpoken = /and so\b/.test(text) || (text.length > RUN_ON && /\b(?:I|we|you)\b/.test(text));
+    const opensList = joint === ': ' && /,.*\b(?:and|or)\b/.test(text.slice(index, index + 70));
+    if (opensList || (!isSure && !((isWhole || isSpoken) && opensClause(after)))) continue;
     clauses.push(head);
     start = index + joint.length;
   }
@@ -127,9 +134,7 @@ export function statementsOf(
     const bare = isEnglish ? withoutAsides(clause) : clause;
     const own = clause === sentence.text && bare === clause ? clause : capitalised(bare.replace(/(?<![.!?”")])$/, '.'));
     const isNaming =
-      /^(?:This|That)(?: process| effect)?(?: is|['’]s) (?:called|known as) /.test(own) &&
-      previous &&
-      previous.flaw < 3;
+      /^(?:This|That)(?: \w+)?(?: is|['’]s) (?:called|known as) /.test(own) && previous && previous.flaw < 3;
     const resolved = isNaming ? `${previous.text} ${own}` : withSubject(own, previous);
     const text = resolved ?? own;
     const tokens = text === sentence.text ? whole : tag(text);

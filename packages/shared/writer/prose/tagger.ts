@@ -11,6 +11,8 @@ export type Token = {
   tags: ReadonlySet<string>;
   /** Whether only a space parts it from the token before. */
   isJoined: boolean;
+  /** A long word that everyday English lacks, and so is likely a technical one. */
+  isRare: boolean;
 };
 export type Tagger = (text: string) => Token[];
 
@@ -33,7 +35,7 @@ export const plainTokens: Tagger = (text) => {
     const isJoined = text.slice(end, index) === ' ';
     end = index + word.length;
     const role = /^[\d.,]+$/.test(word) ? 'number' : isFunctionWord(wordsOf(word)[0] ?? '') ? 'link' : 'noun';
-    return { text: word, start: index, end, role, tags: NO_TAGS, isJoined };
+    return { text: word, start: index, end, role, tags: NO_TAGS, isJoined, isRare: false };
   });
 };
 
@@ -48,6 +50,7 @@ function correctedRole(token: Token, before: Token | undefined, after: Token | u
   const previous = token.isJoined ? before : undefined;
   const next = after?.isJoined ? after : undefined;
   if (isAuxiliary(token)) return 'verb';
+  if (/['’](?:ll|ve|re|d|m)$|^(?:here|there|all)$/i.test(text)) return 'link';
   if (/^(?:its|their|his|her|our|your|my)$/i.test(text)) return 'determiner';
   if (before && /^\p{Lu}/u.test(text) && !isFunctionWord(text.toLowerCase()) && role !== 'adjective') return 'noun';
   if (text.includes('-') && /\p{L}/u.test(text))
@@ -73,6 +76,8 @@ type TaggedWord = { text: string; pre: string; post: string; tags?: Set<string> 
 /** Loads the English tagger, which takes a moment the first time. */
 export async function loadTagger(): Promise<Tagger> {
   const { default: nlp } = await import('compromise/two');
+  const { lexicon } = (nlp.model() as { one: { lexicon: Record<string, unknown> } }).one;
+  const isKnown = (word: string) => word in lexicon || word.replace(/s$|(?:er|ing|ment|ion|ness|al)s?$/, '') in lexicon;
   return (text) => {
     const tagsAt = new Map<number, Set<string>>();
     let at = 0;
@@ -86,6 +91,7 @@ export async function loadTagger(): Promise<Tagger> {
     const tokens = plainTokens(text);
     for (const token of tokens) {
       token.tags = tagsAt.get(token.start) ?? NO_TAGS;
+      token.isRare = token.text.length > 4 && !isKnown(token.text.toLowerCase());
       if (token.tags.size) token.role = ROLES.find(([tag]) => token.tags.has(tag))?.[1] ?? 'link';
     }
     tokens.forEach((token, index) => (token.role = correctedRole(token, tokens[index - 1], tokens[index + 1])));
