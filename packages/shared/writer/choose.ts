@@ -7,9 +7,9 @@ import type { Statement } from './prose/statements';
 /** The least merit that is worth asking: less will do until there are enough for one session. */
 const MERIT = { toFillASession: 3.2, beyond: 5.3 };
 const PARTS = 10;
-const MOST_CONSIDERED = 1500;
+const MOST_CONSIDERED = 1000;
 
-const keyOf = (draft: Draft) => `${draft.type} ${keyTextsOf(draft).join()}`;
+const keyOf = (draft: Draft) => (draft.type === 'mcq' ? keyTextsOf(draft)[0] : draft);
 
 class Tally<Key> {
   private readonly counts = new Map<Key, number>();
@@ -23,7 +23,7 @@ class Coverage {
   private readonly concepts = new Tally<string>();
   private readonly parts = new Tally<number>();
   private readonly types = new Tally<Draft['type']>();
-  private readonly keys = new Tally<string>();
+  private readonly keys = new Tally<unknown>();
   private readonly matched = new Tally<Statement>();
   private count = 0;
   /** Questions of the free types, each on a fact of its own. */

@@ -1,2 +1,2 @@
 export { sentencesOf, type CitableSentence } from './layout/sentences';
-export { writeQuestions, type WriterOptions, type Written } from './write';
+export { prepareWriter, writeQuestions, type WriterOptions, type Written } from './write';

@@ -58,6 +58,9 @@ async function inSlices<Result>(work: Generator<void, Result>, pause: WriterOpti
   }
 }
 
+/** Loads the English tagger ahead of need. That is one piece of work, so call it while the screen is idle. */
+export const prepareWriter = (): Promise<unknown> => loadTagger();
+
 /** The same notes always give the same questions. Pages that await review give none. */
 export async function writeQuestions(pages: readonly NotePage[], options: WriterOptions = {}): Promise<Written> {
   const { pause, existing = [], most = LIMITS.questionsPerRun } = options;

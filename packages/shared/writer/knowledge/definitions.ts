@@ -11,6 +11,7 @@ const NAMING =
 const DEFINING =
   /^(?:(?:The|An?) )?([^,;:()]{2,45}?)(?: of an? \w+| \(([^()]{1,40})\)|, (?:or|also called|also known as|also referred to(?: as)?) (?:the |an? )?([^,]{2,40}),|, such as [^,]{2,40},)? (?:(?:is|are) defined as|(?:occurs?|happens?|develops?|arises?)(?= when)|(?:describes|is about)(?= (?:what|how))|refers? to|means(?! that)|(?:is|are|was|were)(?= (?:an?|the(?! (?:most|least)\b)|any|when|(?:\w+ )?\w+s (?:that|which|where))\b)) (.{12,})$/;
 const APPOSED = /^(?:(?:The|An?) )?([^,;:()]{2,40}), (an? [^,]{12,}),/;
+const GLOSS = /^, ((?:an?|the) (?:[\w-]+ ){1,3}(?:that|which|to) [^,]{8,})[,.]/;
 const NAMED_LAST =
   /^((?:An?|The|What|\w+ing) [^;]{12,}?),? (?:is|are) (?:called|known as|termed|referred to as) (?:the |an? )?[^,;]{2,45}$/;
 
@@ -21,7 +22,7 @@ const FOREIGN_SUBJECT =
   /^(?:(?:der|die|das|eine?|le|la|les|une?|el|los|las|una|il|lo|gli|i|o|a|os|as|uma?|de|het|een) |l['’])(\S{3,}(?: (?:de|du|di|do|da) \S+| \S+(?:al|ale|ic[ao]s?|ique|iv[ao]|aire|ar))?) (.{15,})$/i;
 const FOREIGN_COPULA = / (?:ist|sind|meint|umfasst|bezeichnet|est|sont|désigne|es|son|è|sono|é|são|is|zijn|—) /;
 const FOREIGN_NAMING =
-  /\b(?:se llaman?|se denominan?|s['’]appelle|appelée?s?|si chiama|chama-se|nennt man(?: auch)?|spricht man(?: auch)? von|bezeichnet man als|heißt|noemen we) (?:(?:el|la|le|les|il) )?([^,.;]{3,35})[.,]?$/i;
+  /\b(?:se llaman?|se denominan?|s['’]appelle|appelée?s?|si chiama|chama-se|nennt man(?: auch)?|spricht man(?: auch)? von|bezeichnet man als|heißt|noemen we) (?:(?:el|la|le|les|il|un[ea]?|uma?|eine?) )?([^,.;]{3,35})[.,]?$/i;
 
 function foreignDefinitions({ text }: Statement, language: Language): Definition[] {
   const named = FOREIGN_NAMING.exec(text)?.[1] ?? /称为([^，。、]{2,8})。/.exec(text)?.[1];
@@ -43,7 +44,7 @@ function namedIn({ text, tokens }: Statement): Definition[] {
         rest,
       );
     const name = closed?.[1] ?? closed?.[2] ?? (phrase && textOf(text, tokens, { from: first, to: phrase.to }));
-    if (!name || /^(?:for|to|on|upon|after|by|in|it|this)\b/.test(name)) return [];
+    if (!name || rest.startsWith(`${name} of `) || /^(?:for|to|on|upon|after|by|in|it|this)\b/.test(name)) return [];
     const alias = /^(?:,? or (?:the |an? )?([\w -]{3,35})[,.]| \(([^()]{2,30})\))/.exec(rest.slice(name.length));
     const meaning =
       NAMED_LAST.exec(text)?.[1] ??
@@ -53,10 +54,22 @@ function namedIn({ text, tokens }: Statement): Definition[] {
   });
 }
 
+/** "…lysozyme, an enzyme that…" */
+function glossedIn({ text, tokens }: Statement): Definition[] {
+  return nounPhrasesOf(tokens).flatMap((phrase) => {
+    const meaning = GLOSS.exec(text.slice(tokens[phrase.to]?.end))?.[1];
+    const isCandidate = phrase.to > phrase.from || tokens[phrase.to]?.isRare;
+    const opensWithPhrase = tokens[0]?.role === 'link';
+    return meaning && isCandidate && !opensWithPhrase
+      ? [{ name: textOf(text, tokens, phrase), aliases: [], meaning }]
+      : [];
+  });
+}
+
 export function definitionsIn(statement: Statement, language: Language): Definition[] {
   if (language !== 'en') return foreignDefinitions(statement, language).filter(({ name }) => isName(name));
   const { text, tokens } = statement;
-  const named = namedIn(statement).filter(({ name }) => isName(name));
+  const named = [...namedIn(statement), ...glossedIn(statement)].filter(({ name }) => isName(name));
   const [, described, last] = NAMED_AFTER.exec(text) ?? [];
   if (described && last && isName(last) && tokens.at(-1)?.role === 'noun')
     return [{ name: last, aliases: [], meaning: described }];

@@ -23,14 +23,19 @@ export function groupUnder(block: Block | null): string {
   return `under ${block ? blockIds.get(block) : 'nothing'}`;
 }
 
-export function isName(text: string): boolean {
+/** Words that label a line rather than name a thing. */
+const LABEL =
+  /^(?:note|nb|e\.?g\.?|ex|example|def|definition|pro|con|(?:dis)?advantage|answer|question|summary|tip|goal|aim|result|problem|solution|important|remember|warning|key|idea|reason|cause|effect|symptom|treatment|source|date|topic|name|title|author|purpose|formula|use|type|reminder|location|q|a)s?$/i;
+
+/** `isEntry` admits everyday words too, as a glossary may define "range" or "work". */
+export function isName(text: string, isEntry = false): boolean {
   const words = wordsOf(text);
   if (UNSPACED.test(text)) return words.length <= 10 && !/[，。]|^注意/.test(text);
   if (!words.length || words.length > 5 || text.length > 45 || YEAR_LIKE.test(text) || /[,;?!“"]|^\d+ /.test(text))
     return false;
   return (
     !isFunctionWord(words.at(-1) ?? '') &&
-    !PLAIN_NOUNS.has(fold(text)) &&
+    !(isEntry ? LABEL.test(text) : PLAIN_NOUNS.has(fold(text))) &&
     !/^\w+ing the |^(?:step|day|week|part|how|why|what|if|when|to|in|for|following|folgenden?)\b/i.test(text)
   );
 }
@@ -43,7 +48,7 @@ export function splitAliases(text: string): { name: string; aliases: string[] } 
 
 function entryOf(left: string, meaning: string, group: string, isUnderHeading = false): Entry | null {
   const { name, aliases } = splitAliases(left.trim());
-  return isName(name) && /[\p{L}\d]/u.test(meaning) && !/\?$/.test(meaning)
+  return isName(name, !isUnderHeading) && /[\p{L}\d]/u.test(meaning) && !/\?$/.test(meaning)
     ? { name, aliases, meaning: meaning.trim(), group, isUnderHeading }
     : null;
 }

@@ -42,7 +42,8 @@ function kindOfName({ text, mentions }: Term): Kind {
 function settle(term: Term, isEnglish: boolean): void {
   const inside = term.mentions
     .filter(({ from, statement, start }) => from > 0 && statement.text[start - 2] !== ':')
-    .map(surfaceOf);
+    .map(surfaceOf)
+    .filter((surface) => term.stress < STRESS.defined || looksPlural(surface) === term.isPlural);
   const [lower, upper] = [/^\p{Ll}/u, /^\P{Ll}/u].map((opening) => inside.filter((surface) => opening.test(surface)));
   term.text = ((lower?.length ?? 0) >= (upper?.length ?? 0) ? lower?.[0] : upper?.[0]) ?? term.text;
   if (!isEnglish) return;

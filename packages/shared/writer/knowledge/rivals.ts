@@ -2,88 +2,25 @@ import { tellingRoots } from '../../gate/wording';
 import { fold, rootsOf, shareIn } from '../../gate/words';
 import { familiesOf, kindsOf } from '../lexicon/families';
 import type { Statement } from '../prose/statements';
+import { likenessOf, sharedWith } from './likeness';
 import type { Knowledge } from './survey';
 import { looksPlural, newTerm, STRESS, type Term } from './terms';
 
-/** A possible wrong answer, with how like the right one it is. About 2 tempts; 4 is a true sibling. */
+/** A possible wrong answer, with how like the right one it is. */
 export type Rival = { term: Term; likeness: number };
 
-const ABSTRACT = /(?:tion|sion|sis|ism|ment|ity|ance|ence|ing|ure|age|ship|ness|phase|cy)s?$/;
-const AGENT = /(?:ist|ian|[^s]ant|mer|yer)s?$/;
-const headOf = ({ key }: Term) =>
-  key
-    .replace(/ of .*/, '')
-    .split(' ')
-    .at(-1) ?? '';
-const sharedWith = (one: ReadonlySet<string>, other: ReadonlySet<string>) => [...one].filter((item) => other.has(item));
 const holds = (whole: string, part: string) => ` ${whole} `.includes(` ${part} `);
-
-function formLikeness(term: Term, other: Term): number {
-  const [head, otherHead] = [headOf(term), headOf(other)];
-  const [words, otherWords] = [term.key.split(' '), other.key.split(' ')];
-  if (head === otherHead || (words.length > 1 && term.key.includes(' v ') && other.key.includes(' v '))) return 2.6;
-  const isAcronym = ({ text }: Term) => /^[A-Z\d/]{2,}$/.test(text);
-  if (isAcronym(term) !== isAcronym(other)) return -1;
-  const ending = head.length > 5 && head.slice(-4) === otherHead.slice(-4) ? 0.8 : 0;
-  const opening = words.length > 1 && words[0] === otherWords[0] ? 0.6 : 0;
-  const sort = ABSTRACT.test(term.text) === ABSTRACT.test(other.text) ? 0.2 : -0.6;
-  const usage = term.isBare === other.isBare ? 0.3 : -0.3;
-  return (
-    ending +
-    opening +
-    sort +
-    usage +
-    (term.isRare && other.isRare ? 0.3 : 0) +
-    (isAcronym(term) ? 0.8 : 0) +
-    (words.length === otherWords.length ? 0.2 : 0)
-  );
-}
-
-export function likenessOf(term: Term, other: Term): number {
-  if (other.key === term.key || term.kin.has(other.key) || holds(term.key, other.key) || holds(other.key, term.key))
-    return -Infinity;
-  if (sharedWith(term.kin, other.kin).length && term.stress + other.stress < 2 * STRESS.defined) return -Infinity;
-  const groups = sharedWith(term.groups, other.groups);
-  const beside = groups.some((group) => !group.startsWith('listed')) ? 2.2 : groups.length ? 1.6 : 0;
-  const kind =
-    term.kind !== other.kind ? (beside ? -0.5 : -4) : { term: 0, name: 1.2, place: 2.6, person: 3 }[term.kind];
-  const marked =
-    Math.min(term.stress, other.stress) >= STRESS.bold
-      ? 1.1
-      : Math.min(other.weight, 3) * 0.25 + (term.stress && other.stress ? 0.3 : 0);
-  const neighbours = sharedWith(term.neighbours, other.neighbours).map((word) =>
-    /^(?:the|an?|of|and) _|_ (?:is|are)$/.test(word) ? 0.2 : 0.6,
-  );
-  const places = [term, other].map(({ mentions }) => mentions[0]?.statement.sentence.number ?? NaN);
-  const agents = Number(AGENT.test(term.text) !== AGENT.test(other.text));
-  const distance = Math.abs((places[0] ?? 0) - (places[1] ?? 0));
-  const near = distance < 4 ? 0.6 : distance < 12 ? 0.3 : 0;
-  const isEveryday = other.stress < STRESS.listed && !other.isRare && !other.key.includes(' ') && other.kind === 'term';
-  return (
-    beside +
-    kind +
-    marked +
-    near -
-    agents -
-    (isEveryday ? 0.6 : 0) +
-    formLikeness(term, other) +
-    Math.min(
-      1.2,
-      neighbours.reduce((a, b) => a + b, 0),
-    )
-  );
-}
 
 /** Members of the term's family, where the notes bear out that the term is meant in that sense. */
 function relativesOf(term: Term, { terms, isEnglish }: Knowledge): Rival[] {
-  if (!isEnglish) return [];
+  if (!isEnglish || /ic$/.test(term.text)) return [];
   const presentIn = (family: string[]) => family.filter((member) => terms.has(fold(member))).length;
   const [family] = familiesOf(term.key).sort((a, b) => presentIn(b) - presentIn(a));
   const isMeant =
     family &&
     (presentIn(family) > 1 ||
       ((term.stress >= STRESS.bold ||
-        (term.isRare && !/tion$|ity$/.test(term.text)) ||
+        (term.isRare && !/tion$|ity$|age$/.test(term.text)) ||
         term.key.includes(' ') ||
         term.kind !== 'term') &&
         familiesOf(term.key).length === 1));
@@ -105,8 +42,7 @@ function rankedRivalsOf(term: Term, knowledge: Knowledge): Rival[] {
   if (!rivals) {
     const inNotes = knowledge.leading.map((other) => ({
       term: other,
-      likeness:
-        likenessOf(term, other) - (knowledge.isEnglish || looksPlural(term.text) === looksPlural(other.text) ? 0 : 0.8),
+      likeness: likenessOf(term, other) - (knowledge.isEnglish || term.isPlural === other.isPlural ? 0 : 0.8),
     }));
     rivals = [...relativesOf(term, knowledge), ...inNotes.filter(({ likeness }) => likeness > 0.6)];
     ranked.set(term, (rivals = rivals.sort((a, b) => b.likeness - a.likeness).slice(0, 24)));
@@ -175,7 +111,11 @@ export function rivalsFor(
       !isSetApart &&
       rival.term.mentions
         .slice(0, 40)
-        .some((mention) => mention.statement !== statement && shareIn(cueRoots, rootsIn(mention.statement)) >= 0.7);
+        .some(
+          (mention) =>
+            mention.statement !== statement &&
+            shareIn(cueRoots, rootsIn(mention.statement)) >= (cueRoots.length > 2 ? 0.7 : 0.5),
+        );
     const leavesKeyLongest =
       chosen.length === 2 && [...chosen, { text }].every((each) => each.text.length * 1.5 < key.length);
     if (isAlsoTrue || (leavesKeyLongest && key.length > 8)) continue;

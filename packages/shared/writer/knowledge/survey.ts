@@ -42,8 +42,11 @@ export type Knowledge = {
 const MOST_LEADING = 250;
 const A_SLICE = 12;
 
-function noteMarkedTerms(block: Block, glossary: Glossary): void {
-  const { name, aliases } = splitAliases(block.kind === 'heading' ? titleOf(block.text) : block.text);
+const FOREIGN_ARTICLE = /^(?:der|die|das|l[ae]|les|el|l[oa]s|il|gli|os?|het|de) (?=\S{3})/i;
+
+function noteMarkedTerms(block: Block, glossary: Glossary, isEnglish: boolean): void {
+  const title = block.kind === 'heading' ? titleOf(block.text) : block.text;
+  const { name, aliases } = splitAliases(isEnglish ? title : title.replace(FOREIGN_ARTICLE, ''));
   const isHeading = block.kind === 'heading' && isTelling(name);
   const isListed = block.kind === 'item' && name.split(' ').length <= 3 && !/[:：=.]| [-–] /.test(name);
   if ((isHeading || isListed) && isName(name) && !/ (?:and|vs\.?) /i.test(name)) {
@@ -114,7 +117,8 @@ function mentionsOf(statement: Statement, glossary: Glossary, isEnglish: boolean
 
 function predicateOf({ term, statement, from, to }: Mention): Description[] {
   const verb = verbAfterSubject(statement.tokens, { from, to });
-  if (verb === null || term.weight < 1.6 || statement.flaw > 1.5) return [];
+  const needsHeading = statement.sentence.block.kind === 'item' && term.kind === 'term' && term.stress < STRESS.bold;
+  if (verb === null || term.weight < 1.6 || needsHeading || statement.flaw > 1.5) return [];
   const text = statement.text.slice(statement.tokens[to + 1]?.start);
   return [
     {
@@ -177,7 +181,7 @@ export function* survey({ blocks, sentences }: Layout, language: Language, tag: 
     }
   }
   yield* eachOf(statements, (statement) => noteDescribedTerms(statement, glossary, language, knowledge));
-  yield* eachOf(blocks, (block) => noteMarkedTerms(block, glossary));
+  yield* eachOf(blocks, (block) => noteMarkedTerms(block, glossary, isEnglish));
   if (isEnglish) yield* eachOf(statements, (statement) => noteOtherTerms(statement, glossary));
   yield* eachOf(statements, (statement) =>
     knowledge.mentionsIn.set(statement, mentionsOf(statement, glossary, isEnglish)),

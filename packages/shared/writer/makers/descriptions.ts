@@ -1,8 +1,10 @@
 import { groupBy, mean } from '../../basics';
 import { tellingRoots } from '../../gate/wording';
-import { holdsPhrase, initialsOf, rootsOf, shareIn, UNSPACED } from '../../gate/words';
-import { likenessOf, rivalsFor } from '../knowledge/rivals';
+import { fold, holdsPhrase, initialsOf, rootsOf, shareIn, UNSPACED } from '../../gate/words';
+import { likenessOf } from '../knowledge/likeness';
+import { rivalsFor } from '../knowledge/rivals';
 import type { Description, Knowledge } from '../knowledge/survey';
+import { PLAIN_NOUNS } from '../lexicon/common';
 import { capitalised } from '../layout/titles';
 import { candidate, mcq, runsOf, shortened, type Candidate, type Maker } from './candidate';
 
@@ -19,8 +21,7 @@ function gistOf(description: Description, most: number): string | null {
 }
 
 /** Whether someone could fairly give one description for the other's term. */
-function overlap(one: string, other: string): boolean {
-  const [a, b] = [rootsOf(one), rootsOf(other)];
+function overlap({ roots: a }: Gist, { roots: b }: Gist): boolean {
   return shareIn(a, new Set(b)) > 0.8 || shareIn(b, new Set(a)) > 0.8;
 }
 
@@ -45,11 +46,11 @@ function askForTerm(description: Description, knowledge: Knowledge): Candidate |
   return candidate(mcq(prompt, term.text, rivalry.wrong), term.text, [statement], merit, quoteFor(description));
 }
 
-type Gist = { description: Description; text: string };
+type Gist = { description: Description; text: string; folded: string; roots: string[] };
 
 const areApart = (one: Gist, other: Gist) =>
   likenessOf(one.description.term, other.description.term) > -Infinity &&
-  (one.description.group === 'symbols' ? one.text !== other.text : !overlap(one.text, other.text));
+  (one.description.group === 'symbols' ? one.text !== other.text : !overlap(one, other));
 
 /** Takes from `pool`, in its order, those that cannot be confused with any already taken. */
 function distinctFrom(first: Gist, pool: readonly Gist[], most: number): Gist[] {
@@ -64,10 +65,12 @@ const likenessTo = ({ description: { term } }: Gist, other: Gist) =>
 function askForDescription(gist: Gist, pool: readonly Gist[], knowledge: Knowledge): Candidate | null {
   const { term, statement, source } = gist.description;
   const fit = (other: Gist) => likenessTo(gist, other) - Math.abs(other.text.length - gist.text.length) / 30;
-  const usable = pool.filter((other) => other !== gist && !holdsPhrase(other.text, term.text));
+  const usable = pool
+    .filter((other) => other !== gist && !other.folded.includes(` ${term.key} `))
+    .map((other) => ({ ...other, fit: fit(other) }));
   const [, ...others] = distinctFrom(
     gist,
-    usable.sort((a, b) => fit(b) - fit(a)),
+    usable.sort((a, b) => b.fit - a.fit),
     4,
   );
   const wrong = others.map(({ text }) => text);
@@ -117,8 +120,10 @@ function gistsOf(descriptions: readonly Description[], most: number): Gist[] {
     const text = gistOf(description, most);
     const isVague =
       description.source !== 'entry' &&
-      (/^When /.test(text ?? '') || rootsOf(text ?? '').length < 3 || description.statement.flaw > 1.5);
-    return text && !isVague ? [{ description, text }] : [];
+      (/^When /.test(text ?? '') ||
+        rootsOf(text ?? '').length < (description.source === 'heading' ? 2 : 3) ||
+        description.statement.flaw > 1.5);
+    return text && !isVague ? [{ description, text, folded: ` ${fold(text)} `, roots: rootsOf(text) }] : [];
   });
 }
 
@@ -138,8 +143,15 @@ const NEARBY = 12;
 /** Asks for a term from its description and the other way round, and matches several of each. */
 export const descriptionQuestions: Maker = function* (knowledge) {
   const sameText = groupBy(knowledge.descriptions, ({ text }) => text);
-  const descriptions = knowledge.descriptions.filter(({ text, term }) =>
-    sameText.get(text)?.every((other) => other.term === term),
+  const entries = groupBy(
+    knowledge.descriptions.filter(({ source }) => source === 'entry'),
+    ({ term }) => term,
+  );
+  // One text for two terms has no single answer, and a word that opens several entries is only a label.
+  const descriptions = knowledge.descriptions.filter(
+    ({ text, term }) =>
+      sameText.get(text)?.every((other) => other.term === term) &&
+      !(PLAIN_NOUNS.has(term.key) && (entries.get(term)?.length ?? 0) > 1),
   );
   for (const description of descriptions) yield askForTerm(description, knowledge);
   for (const pool of poolsOf(descriptions)) {

@@ -67,7 +67,7 @@ function* askWhatBelongs(list: List, others: readonly List[], knowledge: Knowled
       (isContrast ? 5.9 : 4.6) -
       at * 0.3 -
       (point.statement.sentence.block.kind === 'item' ? 0 : 2) -
-      (rootsOf(point.text).length < 2 ? 0.6 : 0);
+      (rootsOf(point.text).length < 2 ? 0.8 : 0);
     yield candidate(
       mcq(prompt, point.text, wrong),
       list.title,

@@ -94,7 +94,7 @@ function* questionsOn({ title, steps }: Sequence, knowledge: Knowledge): Generat
   const { phrases } = knowledge;
   const isChain = steps[0]?.statement === steps[1]?.statement;
   const conceptFor = ({ statement, text }: Step) => title ?? conceptOf(statement, knowledge, text);
-  for (const run of runsOf(steps, isChain ? 7 : 5)) {
+  for (const run of runsOf(steps, isChain ? 7 : 6)) {
     if (!run[0] || run.length < 3) continue;
     const prompt =
       title && !title.endsWith('?') ? `${title}: ${phrases.order.replace(/^P(?=ut)/, 'p')}` : phrases.order;
@@ -123,7 +123,7 @@ function* questionsOn({ title, steps }: Sequence, knowledge: Knowledge): Generat
       body,
       conceptFor(step),
       [step.statement],
-      5.2,
+      5,
       `${previous.statement.quote}\n${step.statement.quote}`,
     );
   }

@@ -2,6 +2,7 @@ import { BLANK, rootsOf } from '../../gate/words';
 import { rivalsFor } from '../knowledge/rivals';
 import type { Knowledge } from '../knowledge/survey';
 import { STRESS, type Mention } from '../knowledge/terms';
+import { SENTENCE_END } from '../layout/lines';
 import { verbAfterSubject } from '../prose/phrases';
 import { candidate, conceptOf, mcq, unstopped, type Candidate, type Maker } from './candidate';
 import { fixOf, stemOf } from './gaps';
@@ -36,7 +37,9 @@ function pointednessOf(mention: Mention, stem: string, knowledge: Knowledge): nu
   const { statement, term, start, end } = mention;
   const [before, after] = [statement.text.slice(0, start), statement.text.slice(end)];
   const cues = rootsOf(stem.replace(BLANK, '')).length;
-  const isSubjectOnly = verbAfterSubject(statement.tokens, mention) !== null;
+  const isSubjectOnly = knowledge.isEnglish
+    ? verbAfterSubject(statement.tokens, mention) !== null
+    : mention.from === 1 && SENTENCE_END.test(after) && statement.sentence.block.kind === 'text';
   if (cues < (isSubjectOnly && term.weight >= 2.8 ? 2 : 3)) return -Infinity;
   if (knowledge.introduced.get(statement)?.includes(term)) return 2;
   const isExample = /(?:such as|including|like|e\.?g\.?,?|for example,?) [^.;]*$|\([^)]*$/.test(before);
@@ -58,7 +61,11 @@ function pointednessOf(mention: Mention, stem: string, knowledge: Knowledge): nu
     (isQualified ? 0.7 : 0) +
     (cues < 5 ? 0.5 : 0) +
     (isCommonplace ? 1.5 : 0);
-  return (isSubject ? 0.6 : 0) + (anchors.length || (isSubject && cues >= 4) ? 0.2 : -0.6) - faults;
+  return (
+    (isSubject || /^, (?:in )?which /.test(after) ? 0.6 : 0) +
+    (anchors.length || (isSubject && cues >= 4) ? 0.2 : -0.6) -
+    faults
+  );
 }
 
 function* questionsOn(mention: Mention, knowledge: Knowledge): Generator<Candidate | null> {

@@ -15,7 +15,7 @@ export type Statement = {
 };
 
 const OPENER =
-  /^(?:(?:however|therefore|thus|conversely|moreover|furthermore|in addition|additionally|also|finally|similarly|likewise|in contrast|by contrast|on the other hand|in fact|indeed|consequently|as a result|in other words|that is|in general|in particular|accordingly|nevertheless|meanwhile|instead|later|eventually|again|now|okay|well|basically|today|of course|for example|for instance|note|nb|remember|important)[,:] |(?:and|but|so|yet|then|however|thus|instead(?! of)|note that|remember that|recall that) )+/i;
+  /^(?:(?:however|therefore|thus|conversely|moreover|furthermore|in addition|additionally|also|finally|similarly|likewise|in contrast|by contrast|on the other hand|in fact|indeed|consequently|as a result|in other words|that is|in general|in particular|accordingly|nevertheless|meanwhile|instead|later|eventually|again|now|okay|ok|alright|all right|um|uh|well|basically|today|of course|for example|for instance|note|nb|remember|important)[,:] |(?:and|but|so|yet|then|finally|now(?! that)|okay|however|thus|instead(?! of)|note that|remember that|recall that) )+/i;
 const PREAMBLE = /^.{0,160}\b(?:[Yy]ou|[Ww]e) (?:will |can |to |now )?(?:learn|know|recall|saw|see|note) that /;
 const INTERJECTION =
   /, (?:however|for example|for instance|by contrast|in contrast|on the other hand|in turn|of course|you know|therefore),| (?:also|thus|therefore|sort of|kind of)(?<!(?:but|not|a|the|this|what|any) (?:also|sort of|kind of))(?= (?!called|known|referred))| \((?:see|to be|as|pro tip|cf)\b[^()]*\)/g;
@@ -27,7 +27,8 @@ const RUN_ON = 230;
 const UNUSABLE =
   /\?|\b(?:I|[Ww]e|[Oo]ur|[Ll]et['’]s|us|me|my)\b(?<!(?:War|[Pp]hase|[Tt]ype|[a-z]ase|[A-Z][a-z]+) I)|\b(?:[Tt]his|[Tt]hese|[Hh]ere|the (?:former|latter|above|following))\b|^(?:It|Its|They|Their|He|She|His|Her|That|Those|Such|Both|Others?|Another|One|There['’]s|Which|Where|Sometimes \w+s to|Hello|Welcome|Each of|Imagine|Suppose|Consider|Let|Assume)\b|[:：]$|\b(?:photograph|video|website)\b.* show/;
 const FLAWS: [RegExp, number][] = [
-  [/\byour?\b/i, 1.5],
+  [/\byour?\b/i, 1.2],
+  [/\byou\b.*\byou\b/i, 1.5],
   [
     /\b(?:that|those|the same|such an?) (?:time|year|point|case|stage|way|area|act)\b|\b(?:next|following|previous) (?:day|year)|^The (?:issue|condition|process|result|problem|reason) /,
     2,
@@ -35,14 +36,29 @@ const FLAWS: [RegExp, number][] = [
   [/^(?:\S+ ){0,3}(?:it|they|them|he|she|his|her|their)\b|\b(?:all|do|does) that\b|\bit,? it\b/, 2.5],
   [/\b(?:again|then|still|another|later|earlier|as well)\b/, 0.7],
   [
-    /\b(?:might|perhaps|probably|maybe|really|pretty|stuff|things?|important|interesting|obvious|fundamental to|final essential|arguably|somewhat|useful|prominent|anything|little bit|cute|usual)\b|!/,
+    /\b(?:might|perhaps|probably|maybe|really|pretty|stuff|things?|important|interesting|obvious|fundamental to|final essential|arguably|somewhat|useful|prominent|anything|little bit|is being|cute|usual)\b|!/,
     1.5,
   ],
   [/\b(?:not|no|never|cannot)\b|n['’]t\b/, 0.9],
   [/^[^“"]*[“"][^”"]*$|^[^(]*\)|\([^)]*$/, 3],
 ];
 
-function withoutAsides(clause: string): string {
+/** The ways in which a speaker names a thing, and the plain way to write each. */
+const SPOKEN: [RegExp, string][] = [
+  [
+    /,? \b(?:um+|uh+|you know|I mean|basically|actually|essentially|really)\b,?(?= )|, (?:okay|right)(?=[.?]?$)\??/g,
+    '',
+  ],
+  [/\bwhat(?:['’]s| is) (?:called|known as) |\b(?:what|something) we call |\b(?:this thing|something) called /g, ''],
+  [/^[Ww]e call (?:this|that) /, 'This is called '],
+  [/,? (?:which |that )?we call (?!this|that|it|them)/, ', called '],
+];
+
+function withoutAsides(spoken: string): string {
+  const named = spoken
+    .replace(/^((?:\w+,? ){0,2})(?:this is|that['’]s) what we call /i, '$1we call this ')
+    .replace(OPENER, '');
+  const clause = SPOKEN.reduce((text, [pattern, plain]) => text.replace(pattern, plain), named);
   const opened = clause
     .replace(PREAMBLE, '')
     .replace(OPENER, '')
@@ -141,6 +157,8 @@ export function statementsOf(
     const leansOn = resolved && previous && (statements.length ? sentence.text : `${previous.quote} ${clause}`);
     const example = /^For (?:example|instance)/.test(clause) ? 0.7 : 0;
     const flaw = isNaming ? previous.flaw : flawOf(text, tokens, isEnglish) + example + (resolved ? 0.3 : 0);
+    // The naming now holds the whole of the claim before it, which must not be asked twice.
+    if (isNaming) previous.flaw = Infinity;
     statements.push({ text, tokens, quote: (leansOn || clause).slice(-1200), sentence, flaw });
   }
   return statements;

@@ -53,9 +53,18 @@ function correctedRole(token: Token, before: Token | undefined, after: Token | u
   if (/['’](?:ll|ve|re|d|m)$|^(?:here|there|all)$/i.test(text)) return 'link';
   if (/^(?:its|their|his|her|our|your|my)$/i.test(text)) return 'determiner';
   if (before && /^\p{Lu}/u.test(text) && !isFunctionWord(text.toLowerCase()) && role !== 'adjective') return 'noun';
+  if (/-\w+(?:ic|al|ive|ed|ous)$/.test(text) && !/^\p{Lu}/u.test(text)) return 'adjective';
   if (text.includes('-') && /\p{L}/u.test(text))
     return next && next.role === 'noun' && !VERBS.has(numberless(next.text)) ? 'adjective' : 'noun';
   const followsNoun = previous?.role === 'noun';
+  const mayBeVerb = role === 'noun' && /[^su]s$/.test(text) && next !== undefined;
+  if (
+    mayBeVerb &&
+    (followsNoun
+      ? /^(?:us|them|it)$/.test(next.text)
+      : /^(?:that|which|who)$/.test(previous?.text ?? '') && next.role === 'noun')
+  )
+    return 'verb';
   if (role === 'noun' && followsNoun && next && !isFinite(next) && next.text !== 'of') {
     if (VERBS.has(numberless(text)) && next.role !== 'noun') return 'verb';
     if (/[^s]s$/.test(text) && (VERBS.has(numberless(text)) || /^(?:the|an?)$/.test(next.text))) return 'verb';

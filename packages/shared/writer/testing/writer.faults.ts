@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
-import { seededRandom } from '../basics';
-import { LIMITS } from '../schemas';
-import { writeQuestions } from '.';
-import { longNotes } from './testing/samples';
+import { seededRandom } from '../../basics';
+import { LIMITS } from '../../schemas';
+import { writeQuestions } from '..';
+import { longNotes } from './samples';
 
 const RUNS = [
   'a',
