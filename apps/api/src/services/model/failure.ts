@@ -9,6 +9,7 @@ const FAULTS = {
   },
   refused: { retryable: false, message: 'The question writer could not take these notes. Try a shorter part of them.' },
   garbled: { retryable: false, message: 'The question writer sent nothing that Pilfer could read. Try again.' },
+  full: { retryable: false, message: 'This material already has as many questions as it can hold.' },
   'nothing-kept': {
     retryable: false,
     message: 'None of the new questions passed Pilfer’s checks, so your questions stay as they were.',

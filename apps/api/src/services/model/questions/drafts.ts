@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { titleKey } from '@pilfer/shared/bank';
 import { sum } from '@pilfer/shared/basics';
 import { createGate } from '@pilfer/shared/gate';
@@ -49,7 +50,7 @@ export async function modelDrafts(
   options: DraftOptions = {},
 ): Promise<ModelDrafts> {
   const { more = false, staying = more ? held : [], onProgress } = options;
-  const passages = planPassages(pages, held, more, String(held.length));
+  const passages = planPassages(pages, held, more, randomUUID());
   const asked = sum(passages.map(({ count }) => count));
   const gate = createGate(pages);
   for (const draft of staying) gate(draft);

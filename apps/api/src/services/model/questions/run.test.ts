@@ -43,6 +43,14 @@ describe('a run', () => {
     await expect(runModel(model, await materialOf(SAMPLE_NOTES))).rejects.toMatchObject({ fault });
   });
 
+  it('does not trouble the model for more once the bank is full', async () => {
+    const { model, server } = await standInWithClient();
+    const { notes, bank } = await materialOf(SAMPLE_NOTES);
+    const full = { ...bank, questions: Array(300).fill(bank.questions[0]) };
+    await expect(runModel(model, { notes, bank: full, more: true })).rejects.toMatchObject({ fault: 'full' });
+    expect(server.requests).toEqual([]);
+  });
+
   it('only adds when asked for more', async () => {
     const { model } = await standInWithClient({ malformed: 3 });
     const material = await materialOf(SAMPLE_NOTES);

@@ -26,6 +26,7 @@ export async function runModel(
   options: RunOptions = {},
 ): Promise<Question[]> {
   const held = bank.questions;
+  if (more && held.length >= LIMITS.questionsPerMaterial) throw new ModelFailure('full');
   const staying = more ? held : held.filter((question) => !isStarter(question));
   const { drafts, asked, dropped } = await modelDrafts(model, notes.pages, held, { ...options, more, staying });
   if (asked === 0) return held;
