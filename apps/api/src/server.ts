@@ -36,6 +36,8 @@ export type ServerOptions = {
   trustedProxies?: number;
   logLevel?: LevelWithSilent;
   logTo?: DestinationStream;
+  /** Loads the question writer at the start, and not with the first upload. */
+  warmStart?: boolean;
   policy?: Partial<Policy>;
   /** Parts to use in place of those that the settings name. Whoever made them closes them. */
   parts?: Partial<Pick<Backend, 'database' | 'files' | 'mailer' | 'reader' | 'starter'>>;
@@ -95,6 +97,7 @@ export async function startServer(options: ServerOptions = {}): Promise<RunningS
     closers.push(startWorkers(backend, [readJob(readJobs), modelJob(modelJobs), sweepJob]).stop);
     const http = await listen(createApp(backend, options), options.host ?? '127.0.0.1', [options.port ?? 0].flat());
     closers.push(http.close);
+    if (options.warmStart && readJobs > 0) backend.starter.warmUp();
     let closing: Promise<void> | undefined;
     return { url: http.url, close: () => (closing ??= closeAll()) };
   } catch (error) {

@@ -78,6 +78,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): ServerOptions {
     secret: env.TOKEN_SECRET,
     trustedProxies: env.TRUSTED_PROXIES,
     logLevel: env.LOG_LEVEL,
+    warmStart: true,
     policy: { readJobs: env.READ_JOBS, modelJobs: env.MODEL_JOBS },
   };
 }

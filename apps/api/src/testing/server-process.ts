@@ -10,7 +10,9 @@ const SETTING = /^(HOST|PORT|(DATA|WEB)_DIR|DATABASE_URL|(S3|SMTP|MODEL)_\w+|TOK
 export async function spawnServer(settings: NodeJS.ProcessEnv, command = FROM_SOURCE, cwd?: string) {
   const inherited = Object.fromEntries(Object.entries(process.env).filter(([name]) => !SETTING.test(name)));
   const child = spawn(command[0]!, command.slice(1), { cwd, env: { ...inherited, PORT: '0', ...settings } });
-  const closed = once(child, 'close');
+  const endChild = () => child.kill();
+  process.once('exit', endChild);
+  const closed = once(child, 'close').finally(() => process.off('exit', endChild));
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
   const printed = (pattern: RegExp) =>

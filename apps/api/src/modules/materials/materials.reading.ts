@@ -12,7 +12,7 @@ import type { StarterDrafts } from '../../services/starter/writer';
 import { findIntake, NOTHING_READ, saveProcessing, type MaterialRef } from './materials.intake';
 import { awaitsReview, followNotes, saveBank } from './materials.writing';
 
-const WRITE_LIMIT_MS = 60 * 1000;
+const WRITE_LIMIT_MS = 3 * 60 * 1000;
 const TRANSCRIBE_LIMIT_MS = 3 * 60 * 1000;
 
 export async function queueReading(backend: Backend, ledger: Ledger, material: MaterialRef): Promise<Processing> {

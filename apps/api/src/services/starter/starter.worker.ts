@@ -11,6 +11,9 @@ function gatedLabels({ pages, figures }: StarterSource): StarterDrafts['labels']
   return drafts.filter((draft) => gate(draft).ok);
 }
 
+// The writer loads its English tagger on first use, which no student should wait for.
+await writeQuestions([{ number: 1, text: 'A cat is an animal that hides the things which it takes from the house.' }]);
+
 parentPort?.on('message', async (source: StarterSource) => {
   const { questions } = await writeQuestions(source.pages);
   parentPort?.postMessage({ questions, labels: gatedLabels(source) } satisfies StarterDrafts);

@@ -6,13 +6,13 @@ export type StarterSource = { pages: NotePage[]; figures: Figure[] };
 export type StarterDrafts = { questions: Draft[]; labels: Draft[] };
 
 export type StarterWriter = {
-  /** Loads the writer ahead of need, which takes about as long as reading a PDF. */
+  /** Loads the writer ahead of need, which takes longer than reading a PDF. */
   warmUp(): void;
   write(source: StarterSource, signal: AbortSignal): Promise<StarterDrafts>;
   close(): Promise<void>;
 };
 
-const resourceLimits = { maxOldGenerationSizeMb: 512 };
+const resourceLimits = { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 16 };
 
 function startThread(): Worker {
   if (!import.meta.url.endsWith('.ts')) {
