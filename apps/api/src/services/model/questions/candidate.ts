@@ -66,8 +66,10 @@ function conceptOf(named: string, cited: CitableSentence[], passage: Passage) {
     isSpokenOf(title) || cited.some(({ number }) => sentences.includes(number));
   const known = passage.concepts.filter(fits);
   const same = known.find(({ title }) => titleKey(title) === titleKey(named));
-  if (same || !takesNewConcepts(passage) || !isSpokenOf(named)) return same ?? known[0];
-  return { title: named.charAt(0).toUpperCase() + named.slice(1), topic: cited[0]?.topic ?? null };
+  if (same || !takesNewConcepts(passage)) return same ?? known[0];
+  const topic = cited[0]?.topic ?? null;
+  if (isSpokenOf(named)) return { title: named.charAt(0).toUpperCase() + named.slice(1), topic };
+  return known[0] ?? (topic === null ? undefined : { title: topic, topic });
 }
 
 /** Models often cite the wrong number, so one sentence that bears the question out better takes its place. */

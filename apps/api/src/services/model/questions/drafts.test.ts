@@ -37,6 +37,10 @@ describe('an item that is kept', () => {
     expect(draft.payload.options[draft.payload.answer]).toBe(why.answer);
   });
 
+  it('falls under its heading where its sentence does not speak of the concept named', async () => {
+    expect((await outcomeOf({ ...why, concept: 'Glaciers' })).draft.concept).toBe('The water cycle');
+  });
+
   it('is a fix with the mistake as a span of its own', async () => {
     const options = ['cities', 'forests', 'marshes', 'meadows'];
     const { draft } = await outcomeOf({ ...why, type: 'fix', question: 'Find the mistake', answer: 'cities', options });
