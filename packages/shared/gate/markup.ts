@@ -8,6 +8,7 @@ export const tidy = (text: string): string =>
     .normalize('NFC')
     .replace(/\r\n?|[\u2028\u2029\u0085\f\v]/g, '\n')
     .replace(/[\u00a0\u2000-\u200a\u202f\u3000]/g, ' ')
+    .replace(/(?![\n\t])\p{Cc}\[[\d;]{0,12}m/gu, '')
     .replace(/[\u200b\u2060\ufeff\u00ad]|(?![\n\t])\p{Cc}/gu, '')
     .replace(/[\ufb00-\ufb06]/g, (ligature) => ligature.normalize('NFKC'));
 
@@ -21,6 +22,7 @@ export const withoutMarkup = (text: string): string =>
     .replace(/\[\[(?:[^\]|]{0,200}\|)?([^\]]{0,200})\]\]/g, '$1')
     .replace(/\[([^\]]{0,200})\]\([^)]{0,500}\)/g, '$1')
     .replace(/(?<=[\p{L}.,;)”"]{2}) ?\[(?:\^?\d{1,3}(?:[,–-] ?\d{1,3}){0,9}|citation needed|edit)\]/gu, '')
+    .replace(/ \[\d{1,3}(?:[,–-] ?\d{1,3}){0,9}\](?= \p{Ll}{3})|(?<=\p{L}\W?\.)[[|][\d*]{1,2}[!)\]]/gu, '')
     .replace(/\$\$[^$]{0,2000}\$\$/g, GARBLED)
     .replace(/\$(?=\S)([^$]{0,200}?[^\s$])\$(?!\d)|\\\((.{1,200}?)\\\)/g, (_, a?: string, b?: string) =>
       plainMaths(a ?? b ?? ''),

@@ -32,5 +32,10 @@ export function plainMaths(latex: string): string {
       (_, top: string, bottom: string) => `${grouped(top)}/${grouped(bottom)}`,
     )
     .replace(/\\([a-zA-Z]+)/g, (_, name: string) => SIGNS.get(name) ?? GARBLED);
-  return /[\\{}^_\ufffd]/.test(text) ? GARBLED : text.trim();
+  return /[\\{}^_\ufffd]/.test(text)
+    ? GARBLED
+    : text
+        .replace(/ ?([∩∪⊂⊆∈]) ?/g, ' $1 ')
+        .replace(/¬ /g, '¬')
+        .trim();
 }

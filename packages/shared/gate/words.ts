@@ -52,7 +52,7 @@ export const shareIn = (roots: readonly string[], known: ReadonlySet<string>): n
 /** "central processing unit" gives "CPU"; one word gives nothing. */
 export function initialsOf(text: string): string {
   const words = wordsOf(text).filter((word) => !isFunctionWord(word));
-  return words.length > 1 ? words.map((word) => word.charAt(0).toUpperCase()).join('') : '';
+  return words.length > 1 && !UNSPACED.test(text) ? words.map((word) => word.charAt(0).toUpperCase()).join('') : '';
 }
 
 export const articleFor = (phrase: string): 'a' | 'an' =>

@@ -4,8 +4,11 @@ import { SESSION_LENGTH, type Draft } from '../schemas';
 import type { Candidate } from './makers/candidate';
 import type { Statement } from './prose/statements';
 
-/** The least merit that is worth asking: less will do until there are enough for one session. */
-const MERIT = { toFillASession: 3.2, beyond: 5.3 };
+/**
+ * The least merit that is worth asking: less will do until there are enough for one session,
+ * and more is needed of a quick quiz when most questions are that already.
+ */
+const MERIT = { toFillASession: 3.2, beyond: 5.3, inAGlut: 6.3 };
 const PARTS = 10;
 const MOST_CONSIDERED = 1000;
 
@@ -57,8 +60,8 @@ class Coverage {
     if (draft.type === 'match' && facts.filter(this.matched.of).length > 1) return -Infinity;
     const crowding =
       this.keys.of(keyOf(draft)) +
-      this.parts.of(this.partOf(facts)) * 0.45 +
-      ([0, -0.7, 0.3][this.concepts.of(draft.concept)] ?? 2);
+      this.parts.of(this.partOf(facts)) * 0.35 +
+      ([0, -0.5, 0.5][this.concepts.of(draft.concept)] ?? 2);
     if (this.distinct < SESSION_LENGTH) {
       if (draft.type === 'fix' || merit < MERIT.toFillASession) return -Infinity;
       // A question on several facts tells the answers to others, so it waits until single facts run low.
@@ -66,14 +69,15 @@ class Coverage {
       const addsFact = draft.type === 'order' || facts.some((fact) => !this.facts.of(fact));
       return addsFact ? Math.min(merit, 4.2) - this.types.of(draft.type) * 0.3 : -Infinity;
     }
-    if (merit < MERIT.beyond) return -Infinity;
+    const isGlut = draft.type === 'mcq' && this.types.of('mcq') > Math.max(SESSION_LENGTH, this.count * 0.66);
+    if (merit < (isGlut ? MERIT.inAGlut : MERIT.beyond)) return -Infinity;
     const isRepeat = facts.length === 1 && !isFresh;
     const isMoreOfTheSame =
-      draft.type === 'mcq' && (merit < MERIT.beyond + 1 || this.types.of('mcq') > Math.max(9, this.count * 0.62));
+      draft.type === 'mcq' && (merit < MERIT.beyond + 1 || this.types.of('mcq') > this.count * 0.66);
     if (isRepeat && (isMoreOfTheSame || facts.some((fact) => this.facts.of(fact) > 1))) return -Infinity;
     const variety =
       draft.type !== 'mcq' && this.types.of('mcq') > this.count * 0.66 ? 2.5 - this.types.of(draft.type) * 0.2 : 0;
-    return merit - crowding + variety - (isRepeat ? (draft.type === 'mcq' ? 3 : 1.5) : 0);
+    return merit - crowding + variety - (isRepeat ? (draft.type === 'mcq' ? 3 : 0.8) : 0);
   }
 }
 

@@ -7,7 +7,7 @@ import { readLayout } from './layout/sentences';
 import type { Candidate } from './makers/candidate';
 import { cardQuestions } from './makers/cards';
 import { descriptionQuestions } from './makers/descriptions';
-import { listQuestions } from './makers/lists';
+import { bulletQuestions } from './makers/lists';
 import { numberQuestions } from './makers/numbers';
 import { sequenceQuestions } from './makers/sequences';
 import { tableQuestions } from './makers/tables';
@@ -32,7 +32,7 @@ const MAKERS = [
   timelineQuestions,
   sequenceQuestions,
   tableQuestions,
-  listQuestions,
+  bulletQuestions,
   cardQuestions,
 ];
 /** A pause can cost a whole frame, so several small steps share one. */

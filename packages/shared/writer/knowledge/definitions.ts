@@ -9,7 +9,7 @@ export type Definition = { name: string; aliases: string[]; meaning: string | nu
 const NAMING =
   /\b(?:called|known as|termed|referred to as|named|the (?:term|word)|calls? (?:this|it|these|them)|calls? the [\w ]{10,80}(?= the)|slogan) (?:the |an? )?/g;
 const DEFINING =
-  /^(?:(?:The|An?) )?([^,;:()]{2,45}?)(?: of an? \w+| \(([^()]{1,40})\)|, (?:or|also called|also known as|also referred to(?: as)?) (?:the |an? )?([^,]{2,40}),|, such as [^,]{2,40},)? (?:(?:is|are) defined as|(?:occurs?|happens?|develops?|arises?)(?= when)|(?:describes|is about)(?= (?:what|how))|refers? to|means(?! that)|(?:is|are|was|were)(?= (?:an?|the(?! (?:most|least)\b)|any|when|(?:\w+ )?\w+s (?:that|which|where))\b)) (.{12,})$/;
+  /^(?:(?:The|An?) )?([^,;:()]{2,45}?)(?: of an? \w+| \(([^()]{1,40})\)|, (?:or|also called|also known as|also referred to(?: as)?) (?:the |an? )?([^,]{2,40}),|, such as [^,]{2,40},)? (?:(?:is|are) defined as|(?:occurs?|happens?|develops?|arises?)(?= when)|(?:describes|is about)(?= (?:what|how))|refers? to|involves(?= \w+ing)|means(?! that)|(?:is|are|was|were)(?= (?:an?|the(?! (?:most|least)\b)|any|when|(?:\w+ )?\w+s (?:that|which|where)|\w+(?<!ed|ly) \w+ that)\b)) (.{12,})$/;
 const APPOSED = /^(?:(?:The|An?) )?([^,;:()]{2,40}), (an? [^,]{12,}),/;
 const GLOSS = /^, ((?:an?|the) (?:[\w-]+ ){1,3}(?:that|which|to) [^,]{8,})[,.]/;
 const NAMED_LAST =

@@ -6,7 +6,7 @@ import { PLAIN_NOUNS } from '../lexicon/common';
 import { isAuxiliary, isFinite } from '../prose/tagger';
 import type { Statement } from '../prose/statements';
 
-/** What the layout says of a term: "term: meaning", a table row, or a heading over its first line. */
+/** What the layout says of a term: "term: meaning", a table row, or a heading or bullet over the line below it. */
 export type Entry = { name: string; aliases: string[]; meaning: string; group: string; isUnderHeading: boolean };
 
 const SEPARATOR = /^(.{1,70}?)(?:: +|：| +(?:[-–—=]|--|->|→|=>) +| [–—]|(?<=\p{L})[-–] (?!and|or|und|oder))(.{2,})$/u;
@@ -31,7 +31,13 @@ const LABEL =
 export function isName(text: string, isEntry = false): boolean {
   const words = wordsOf(text);
   if (UNSPACED.test(text)) return words.length <= 10 && !/[，。]|^注意/.test(text);
-  if (!words.length || words.length > 5 || text.length > 45 || YEAR_LIKE.test(text) || /[,;?!“"]|^\d+ /.test(text))
+  if (
+    !words.length ||
+    words.length > 5 ||
+    text.length > 45 ||
+    YEAR_LIKE.test(text) ||
+    /[,;?!“"]|^\d+ |^No | (?:uses|has|have|is|are) /.test(text)
+  )
     return false;
   return (
     !isFunctionWord(words.at(-1) ?? '') &&
@@ -48,7 +54,9 @@ export function splitAliases(text: string): { name: string; aliases: string[] } 
 
 function entryOf(left: string, meaning: string, group: string, isUnderHeading = false): Entry | null {
   const { name, aliases } = splitAliases(left.trim());
-  return isName(name, !isUnderHeading) && /[\p{L}\d]/u.test(meaning) && !/\?$/.test(meaning)
+  return isName(name, !isUnderHeading) &&
+    /[\p{L}\d]/u.test(meaning) &&
+    !/\?$|^(?:\p{Lu}\p{Ll}+ ){2,}\p{Lu}\p{Ll}+ .{60}/u.test(meaning)
     ? { name, aliases, meaning: meaning.trim(), group, isUnderHeading }
     : null;
 }
@@ -59,7 +67,7 @@ const isSymbol = (text: string) =>
 function pairEntry(left: string, right: string, group: string): Entry | null {
   if (/^[QA]$/.test(left) || (left.includes('(') && isSymbol(left))) return null;
   return isSymbol(left) && /[^\d\W]|[^ -~]/.test(left) && !/\d{2}/.test(left)
-    ? entryOf(right.replace(/\.$/, '').replace(/(?<=\)) .*/, ''), left, 'symbols')
+    ? entryOf(right.replace(/\.$/, '').replace(/(?<=\w \(\w{1,9}\)) .*/, ''), left, 'symbols')
     : entryOf(left, right, group);
 }
 
@@ -82,6 +90,9 @@ export function entryIn({ sentence, tokens, text }: Statement, isEnglish: boolea
       : pairEntry(left, right, groupUnder(block.parent));
   }
   const { parent } = block;
+  if (parent?.kind === 'item' && parent.children.length === 1 && sentence.opensBlock && tokens.length > 1) {
+    return entryOf(parent.text.replace(/:$| - (?:e\.?g|z\.B)\b.*/, ''), sentence.text, groupUnder(parent.parent), true);
+  }
   if (
     !parent ||
     !sentence.opensBlock ||

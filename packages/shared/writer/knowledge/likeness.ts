@@ -3,7 +3,15 @@ import { STRESS, type Term } from './terms';
 const ABSTRACT = /(?:tion|sion|sis|ism|ment|ity|ance|ence|ing|ure|age|ship|ness|phase|cy)s?$/;
 const AGENT = /(?:ist|ian|[^s]ant|mer|yer)s?$/;
 const WEAK_NEIGHBOUR = /^(?:the|an?|of|and) _|_ (?:is|are)$/;
-const SAME_KIND = { term: 0, name: 1.2, place: 2.6, person: 3 };
+const SAME_KIND = { term: 0, name: 1.2, place: 1.7, person: 3 };
+
+const OPPOSED = [
+  /^(?:left|right) /,
+  /^(?:upper|middle|lower|superior|inferior|anterior|posterior) /,
+  /^(?:primary|secondary|tertiary|first|second|third|\d+th) /,
+  /^(?:internal|external|inner|outer|input|output) /,
+  /^(?:positiv|negativ|activ|passiv|direct|indirect) /,
+];
 
 function readTraits({ key, text, kind, stress, isRare, mentions }: Term) {
   const words = key.split(' ');
@@ -18,11 +26,13 @@ function readTraits({ key, text, kind, stress, isRare, mentions }: Term) {
     head,
     ending: head.length > 5 ? head.slice(-4) : key,
     opening: words.length > 1 ? words[0] : key,
+    opposition: OPPOSED.findIndex((pattern) => pattern.test(key)),
     length: words.length,
     isAcronym: /^[A-Z\d/]{2,}$/.test(text),
     isAbstract: ABSTRACT.test(text),
     isAgent: AGENT.test(text),
     isEveryday: stress < STRESS.listed && !isRare && words.length === 1 && kind === 'term',
+    isPassing: stress === STRESS.none && mentions.length < 2 && kind === 'term',
     place: mentions[0]?.statement.sentence.number ?? NaN,
   };
 }
@@ -43,7 +53,11 @@ export function sharedWith(one: ReadonlySet<string>, other: ReadonlySet<string>)
 }
 
 function formLikeness(term: Term, other: Term, a: Traits, b: Traits): number {
-  if (a.head === b.head) return 2.6;
+  if (a.head === b.head) {
+    // An unmarked phrase with the same head is as often a wider or looser name as a sibling.
+    const areSiblings = term.kind !== 'term' || Math.min(term.stress, other.stress) >= STRESS.listed;
+    return areSiblings || (a.opposition >= 0 && a.opposition === b.opposition) ? 2.6 : 1.2;
+  }
   if (a.isAcronym !== b.isAcronym) return -1;
   return (
     (a.ending === b.ending ? 0.8 : 0) +
@@ -73,7 +87,8 @@ export function likenessOf(term: Term, other: Term): number {
   const groups = sharedWith(term.groups, other.groups);
   const beside = groups.length ? (groups.every((group) => group.startsWith('listed')) ? 1.6 : 2.2) : 0;
   const kind = term.kind === other.kind ? SAME_KIND[term.kind] : beside ? -0.5 : -4;
-  const mismatch = (a.isAgent === b.isAgent ? 0 : 1) + (b.isEveryday ? 0.6 : 0);
+  const mismatch =
+    (a.isAgent === b.isAgent ? 0 : 1) + (b.isEveryday || (b.isPassing && term.stress >= STRESS.bold) ? 0.6 : 0);
   return (
     beside + kind - mismatch + formLikeness(term, other, a, b) + useLikeness(term, other, Math.abs(a.place - b.place))
   );

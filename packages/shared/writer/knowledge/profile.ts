@@ -18,13 +18,13 @@ function actsAsPerson({ statement: { tokens, text }, from, to, end }: Mention): 
   if (!name || !verb?.tags.has('PastTense') || isAuxiliary(verb) || from > 0 || TECHNICAL.test(name.text)) return false;
   return HUMAN_DEED.test(text.slice(end))
     ? !name.tags.has('Plural') || name.isRare
-    : name.isRare && !/(?:[^u]s|ing|ce)$/.test(name.text);
+    : name.isRare && !/(?:[^u]s|ing|ce|ure|age|ment|ery)$/.test(name.text);
 }
 
 function kindOfName({ text, mentions }: Term): Kind {
   const tagged = (tag: string) =>
     mentions.some(({ statement, from, to }) => statement.tokens.slice(from, to + 1).some(({ tags }) => tags.has(tag)));
-  if (THING_NAME.test(text) || !/\p{Ll}/u.test(text)) return 'name';
+  if (THING_NAME.test(text) || /['’]s /.test(text) || !/\p{Ll}/u.test(text)) return 'name';
   const isFullName =
     /^(?:\p{Lu}\p{Ll}+ ){1,3}(?:\p{Lu}\. )?\p{Lu}\p{Ll}+$/u.test(text) &&
     mentions.some((mention) => mention.from === 0 || /^(?:by|justice)$/.test(wordBefore(mention)));

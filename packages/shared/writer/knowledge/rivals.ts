@@ -26,12 +26,14 @@ function relativesOf(term: Term, { terms, isEnglish }: Knowledge): Rival[] {
         familiesOf(term.key).length === 1));
   const [modifier = '', ...rest] = term.text.split(' ');
   const kinds = kindsOf(modifier, rest.join(' ')).map((kind) => [kind, ...rest].join(' '));
+  // Words like "assimilation" mean different things in different subjects.
+  const isLoose = family !== undefined && presentIn(family) < 2 && /^\w+(?:ation|ity)$/.test(term.text);
   const texts = [...(isMeant ? family : []), ...kinds];
   return texts
     .filter((text) => fold(text) !== term.key && !term.kin.has(fold(text)))
     .map((text) => {
       const known = terms.get(fold(text));
-      return { term: known ?? newTerm(text, term.kind), likeness: known ? 5 : 3.4 };
+      return { term: known ?? newTerm(text, term.kind), likeness: known ? 5 : isLoose ? 2 : 3.4 };
     });
 }
 

@@ -1,6 +1,5 @@
 import { groupBy } from '../../basics';
 import type { Language } from '../../gate/language';
-import { fold, initialsOf } from '../../gate/words';
 import type { Block } from '../layout/blocks';
 import type { Layout } from '../layout/sentences';
 import { isTelling, titleOf } from '../layout/titles';
@@ -10,6 +9,7 @@ import { statementsOf, type Statement } from '../prose/statements';
 import { isFinite, type Tagger } from '../prose/tagger';
 import { definitionsIn } from './definitions';
 import { entryIn, groupUnder, isName, splitAliases } from './entries';
+import { linkKin } from './kin';
 import { profile } from './profile';
 import { Glossary, looksPlural, STRESS, type Mention, type Term } from './terms';
 
@@ -131,28 +131,6 @@ function predicateOf({ term, statement, from, to }: Mention): Description[] {
   ];
 }
 
-/** Ties acronyms to their long forms, surnames to people, and each defined term to the term that it is a kind of. */
-function linkKin({ terms, descriptions, mentionsIn }: Knowledge): void {
-  const link = (one: Term, other: Term | undefined) =>
-    other && other !== one && one.kin.add(other.key) && other.kin.add(one.key);
-  for (const term of terms.values()) {
-    const short = terms.get(fold(initialsOf(term.text)));
-    if (short && !/\p{Ll}/u.test(short.text)) link(term, short);
-  }
-  for (const { kind, key } of terms.values()) {
-    const surname = kind === 'person' ? terms.get(key.split(' ').at(-1) ?? '') : undefined;
-    if (surname && surname.kind !== 'term') surname.kind = 'person';
-  }
-  for (const { term, text, statement, source } of descriptions) {
-    if (source === 'predicate') continue;
-    const head = text.split(/ (?:that|which|of|in|for|by|with|from|to) /)[0] ?? '';
-    const end = statement.text.indexOf(head) + head.length;
-    for (const mention of mentionsIn.get(statement) ?? [])
-      if (mention.end <= end && mention.start >= end - head.length) link(term, mention.term);
-    term.neighbours.add(`is ${fold(head).split(' ').at(-1)}`);
-  }
-}
-
 /** Reads the terms and what is said of them. Yields between slices of work. */
 export function* survey({ blocks, sentences }: Layout, language: Language, tag: Tagger): Generator<void, Knowledge> {
   const isEnglish = language === 'en';
@@ -192,7 +170,9 @@ export function* survey({ blocks, sentences }: Layout, language: Language, tag: 
   for (const [statement, [first]] of knowledge.mentionsIn) {
     if (first && !described.has(statement)) knowledge.descriptions.push(...predicateOf(first));
   }
+  yield;
   linkKin(knowledge);
+  yield;
   const isUsable = ({ weight, stress, mentions }: Term) =>
     weight > 0 && (stress >= STRESS.defined || mentions.some(({ isWhole }) => isWhole));
   knowledge.leading = terms

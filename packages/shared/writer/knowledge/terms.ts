@@ -90,7 +90,7 @@ export class Glossary {
       for (let to = Math.min(from + 6, tokens.length - 1); to >= from; to--) {
         const term = this.terms.get(keys.slice(from, to + 1).join(' '));
         const [start = 0, end = 0] = [tokens[from]?.start, tokens[to]?.end];
-        if (!term || /[,;:(]/.test(text.slice(start, end))) continue;
+        if (!term || /[,;:()]/.test(text.slice(start, end))) continue;
         found.push({ term, statement, from, to, start, end });
         from = to;
         break;

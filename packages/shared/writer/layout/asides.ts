@@ -7,7 +7,8 @@ const ASIDE_HEADING =
   /^(?:references?|bibliography|works cited|sources|(?:further|recommended|required|suggested) readings?|readings?|outline|agenda|(?:table of )?contents|today|acknowledge?ments?|thanks?(?: you)?!?|questions\??|(?:learning )?(?:objectives|outcomes)|homework|announcements|admin|logistics|to ?do|see also|external links|next (?:time|week)|(?:review|discussion|practice) questions|author (?:information|contributions)|funding|demo\b.*|literatur(?:verzeichnis)?|quellen|gliederung|inhalt|bibliographie|sommaire|bibliografía|índice|参考(?:文献|资料)?|目录)$/i;
 const ADMIN =
   /\b(?:office hours|midterm|(?:on|for) the (?:exam|test|quiz|final)\b|(?:exam|quiz|test) (?:is |on |next )+(?:mon|tue|wed|thu|fri|week)|due (?:on |by |next )?(?:mon|tue|wed|thu|fri|tomorrow|\d)|homework|(?:ask|email) (?:the )?(?:prof|ta|teacher|lecturer)|read (?:ch|pp?\b|pages)|todo\b|all rights reserved|creative commons|et al\b|doi\b|isbn\b|pp\. ?\d)|©|\S@\S+\.|\bwikipedia\b|^(?:watch|visit|click|see|cf\.|source:|figure \d|fig\. ?\d|table \d|#\w)/i;
-const CITATION = /^\[\d+\] |^\p{Lu}[\p{L}-]+, (?:\p{Lu}\.[ -]?){1,3}[,;&( ]|\b(?:19|20)\d\d[,;] ?\d+ ?[,(:]/u;
+const CITATION =
+  /^\d{1,2}\.\d{1,2} \p{Lu}[^.:=]{3,60}$|^\[\d+\] |^\p{Lu}[\p{L}-]+, (?:\p{Lu}\.[ -]?){1,3}[,;&( ]|\b(?:19|20)\d\d[,;] ?\d+ ?[,(:]/u;
 
 /** Whether it stands in an outline, a reference list or the like. */
 export const isUnderAside = (block: Block): boolean =>

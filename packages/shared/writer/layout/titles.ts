@@ -5,7 +5,7 @@ import type { Block } from './blocks';
 const NUMBERING =
   /^(?:(?:[a-z]{2,6} ?(?:\d{3}\w?)?[ :–-]+)?(?:chapter|ch\.?|lecture|lec|week|unit|topic|section|part|module|lesson|slide|kapitel|chapitre|tema) ?\d+[\d.]*\s*[-–—:.]?\s*|\d{1,2}(?:\.\d+)*[.)]?\s+|[IVX]{1,4}\.\s+)/i;
 const SAYS_NOTHING =
-  /^(?:introduction|intro|overview|summary|conclusions?|notes?|background|key (?:terms|points|concepts|ideas)|definitions?|glossary|vocab(?:ulary)?|terminology|examples?|recap|review|abstract|misc|other|basics|steps|procedure|methods?|results|discussion|.*(?:\.\.\.|…))$/i;
+  /^(?:introduction|intro|overview|summary|conclusions?|notes?|background|key (?:terms|points|concepts|ideas)|definitions?|glossary|vocab(?:ulary)?|terminology|examples?|recap|review|abstract|misc|other|basics|steps|procedure|methods?|results|discussion|solutions?)$/i;
 
 /** "THE STAMP ACT" becomes "The Stamp Act"; a lone word may be an acronym, and stays. */
 function calmed(title: string): string {

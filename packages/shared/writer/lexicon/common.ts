@@ -30,7 +30,7 @@ export const PLAIN_ADJECTIVES = setOf(`able actual additional appropriate availa
   necessary new next numerous old only original other overall own particular possible previous prominent real recent
   remaining same separate several significant similar simple single slight small smaller so-called special such tiny
   total typical unique usual various very whole first second third fourth rich older newer regular effective over softer harder steep natural repeated existing poor strong weak long
-  short serious modern`);
+  any suitable immediate remarkable increased short serious modern`);
 
 /** Verbs of academic prose that the tagger takes for nouns. */
 export const VERBS = setOf(`absorb activate affect bind catalyse catalyze cause connect consist contain control convert

@@ -15,7 +15,7 @@ function gistOf(description: Description, most: number): string | null {
   const { text, term, group } = description;
   const gist = shortened(text, UNSPACED.test(text) ? most * 0.7 : most);
   if (!gist || LEANS_ON_CONTEXT.test(gist) || /[:：]$/.test(text) || initialsOf(gist) === term.text) return null;
-  if (group === 'symbols') return /^[a-z]$/i.test(gist) ? null : gist.replace(/ ?([∩∪⊂]) ?/g, ' $1 ');
+  if (group === 'symbols') return /^[a-z]$/i.test(gist) ? null : gist;
   if (!holdsPhrase(gist, term.text)) return capitalised(gist);
   return most > 30 ? gistOf(description, Math.min(most - 20, gist.length - 1)) : null;
 }
@@ -32,10 +32,14 @@ const quoteFor = ({ source, statement }: Description) =>
       ? statement.sentence.text
       : statement.quote;
 
+/** Notation of several signs is best told apart side by side, so it is offered rather than shown. */
+const isExpression = ({ group, text }: Description) =>
+  group === 'symbols' && /\p{L} ?[^\p{L}\p{N}\s_] ?\p{L}/u.test(text);
+
 function askForTerm(description: Description, knowledge: Knowledge): Candidate | null {
   const { term, statement, source, group } = description;
   const gist = gistOf(description, 170);
-  if (!gist || (source !== 'entry' && source !== 'heading')) return null;
+  if (!gist || isExpression(description) || (source !== 'entry' && source !== 'heading')) return null;
   const rivalry = rivalsFor(term, { cue: gist, statement, key: term.text, mustAgree: false }, knowledge);
   if (!rivalry) return null;
   const isThin = group !== 'symbols' && rootsOf(gist).length < 2;
@@ -82,7 +86,8 @@ function askForDescription(gist: Gist, pool: readonly Gist[], knowledge: Knowled
         ? `“${term.text}”`
         : term.text
       : (statement.text.toLowerCase().startsWith(article + term.text.toLowerCase()) ? article : '') + term.text;
-  const prompt = source === 'predicate' ? `Which is true of ${name}?` : knowledge.phrases.whichDescription(name);
+  const usual = source === 'predicate' ? `Which is true of ${name}?` : knowledge.phrases.whichDescription(name);
+  const prompt = knowledge.isEnglish && isExpression(gist.description) ? `How is ${name} written?` : usual;
   const merit = (source === 'predicate' ? 2.4 : 3.9) + mean(others.map((other) => likenessTo(gist, other)));
   return candidate(mcq(prompt, gist.text, wrong), term.text, [statement], merit, quoteFor(gist.description));
 }
@@ -97,7 +102,7 @@ function matchOf(run: readonly Gist[], knowledge: Knowledge): Candidate | null {
   const { statement, term, source } = first.description;
   const isMixed = gists.some(({ description }) => description.group !== first.description.group);
   const merit =
-    (source === 'predicate' ? 3.4 : isMixed ? 3.6 : 4.6) +
+    (source === 'predicate' ? (term.kind === 'term' ? 2.6 : 3.4) : isMixed ? 3.6 : 4.6) +
     mean(gists.slice(1).map((other) => likenessTo(first, other)));
   const facts = gists.map(({ description }) => description.statement);
   const quote = gists
@@ -155,10 +160,13 @@ export const descriptionQuestions: Maker = function* (knowledge) {
   );
   for (const description of descriptions) yield askForTerm(description, knowledge);
   for (const pool of poolsOf(descriptions)) {
-    const gists = gistsOf(pool, 80).filter(({ description }) => description.group !== 'symbols');
+    const gists = gistsOf(pool, 80).filter(
+      ({ description }) => description.group !== 'symbols' || isExpression(description),
+    );
     for (const [at, gist] of gists.entries()) {
       yield askForDescription(gist, gists.slice(Math.max(0, at - NEARBY), at + NEARBY), knowledge);
     }
-    for (const run of runsOf(gistsOf(pool, 60).filter(isUntelling), 5)) yield matchOf(run, knowledge);
+    const brief = gistsOf(pool, 60).filter(isUntelling);
+    for (const run of runsOf(brief, brief.length === 5 ? 5 : 4)) yield matchOf(run, knowledge);
   }
 };

@@ -71,7 +71,7 @@ export function fixOf(
   const { text } = statement;
   const mark = /^[.,;:]?/.exec(text.slice(end))?.[0] ?? '';
   const isFree = (start === 0 || text[start - 1] === ' ') && /^(?: [^(]|$)/.test(text.slice(end + mark.length));
-  if (!isFree || text.length > 170 || statement.flaw > 0.7 || !SENTENCE_END.test(text) || /, (?:or|also) /.test(text))
+  if (!isFree || text.length > 200 || statement.flaw > 0.7 || !SENTENCE_END.test(text) || /, (?:or|also) /.test(text))
     return null;
   const needsArticle = /\ban? $/i.test(text.slice(0, start));
   const planted = wrong.find(

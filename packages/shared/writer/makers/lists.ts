@@ -7,40 +7,34 @@ import { ancestorsOf, capitalised, isTelling, titleOf } from '../layout/titles';
 import type { Statement } from '../prose/statements';
 import { candidate, mcq, runsOf, shortened, type Candidate, type Maker } from './candidate';
 
-type Point = { text: string; statement: Statement };
-/** Bullets under a title. They are either its members, each a short name, or points made about it. */
+/** A bullet is either a member of its list, named in a few words, or a point made about the list's title. */
+type Point = { text: string; statement: Statement; isMember: boolean };
 type List = { title: string; holder: Block; points: Point[]; isOfMembers: boolean; roots: Set<string> };
 
-function listUnder(holder: Block, { statementsIn }: Knowledge): List[] {
+const LEANS_ON_NEIGHBOUR = /^(?:not|near|if so|or|but|will|sometimes|shouldn['’]t)\b|\byou/i;
+
+function pointIn(item: Block, { statementsIn, isEnglish }: Knowledge): Point[] {
+  const [statement] = statementsIn.get(item) ?? [];
+  const text = statement && statement.flaw < 2.5 && shortened(statement.sentence.text, 80);
+  if (!text || !/^[\p{L}\d]/u.test(text) || (isEnglish && LEANS_ON_NEIGHBOUR.test(text))) return [];
+  const opensWithVerb = statement.tokens.length > 1 && statement.tokens[0]?.role === 'verb' && !text.includes(' and ');
+  const isMember = text.split(' ').length <= 4 && /^\D/.test(text) && !opensWithVerb && !/[.!]$/.test(item.text);
+  const isUsable = isMember || (rootsOf(text).length >= 2 && !item.children.length);
+  return isUsable ? [{ text: capitalised(text), statement, isMember }] : [];
+}
+
+function listUnder(holder: Block, knowledge: Knowledge): List[] {
+  const opensSection = ({ kind, text }: Block, at: number) =>
+    kind === 'text' && at === 0 && holder.kind === 'heading' && text.length < 300 && /\p{L}\.(?!\.)/u.test(text);
+  const items = holder.children.filter((child, at) => child.kind === 'item' || opensSection(child, at));
+  if (!items.length) return [];
   const title = splitAliases(titleOf(holder.text).split(/ [-–] ?/)[0] ?? '').name;
-  const isPoint = ({ kind, text }: Block, at: number) =>
-    kind === 'item' || (kind === 'text' && at === 0 && text.length < 300 && holder.kind === 'heading');
-  const items = holder.children.filter(isPoint);
-  if (
-    !items.length ||
-    title.length > 50 ||
-    /^\d| includes?$| are$/.test(holder.text.replace(/^\d[\d.]* (?=\p{Lu})|:$/gu, '')) ||
-    !isTelling(title) ||
-    /[?.]$/.test(title)
-  )
-    return [];
-  const points = items.flatMap((item) => {
-    const [statement] = statementsIn.get(item) ?? [];
-    const text = statement && statement.flaw < 2.5 && shortened(statement.sentence.text, 80);
-    return text &&
-      /^[\p{L}\d]/u.test(text) &&
-      rootsOf(text).length >= (text.split(' ').length <= 2 ? 1 : 2) &&
-      !item.children.length &&
-      !holdsPhrase(text, title)
-      ? [{ text: capitalised(text), statement }]
-      : [];
-  });
-  const isOfMembers =
-    items.length >= 2 &&
-    items.every(({ text }) => text.split(' ').length <= 4 && /^\D/.test(text) && !/[.!]$/.test(text));
-  return points.length
-    ? [{ title, holder, points, isOfMembers, roots: new Set(items.flatMap(({ text }) => rootsOf(text))) }]
-    : [];
+  const isSentence = /^\d+ \p{Ll}|(?: includes?| are):?$|[?!]$/u.test(holder.text);
+  if (title.length > 50 || isSentence || !isTelling(title)) return [];
+  const points = items.flatMap((item) => pointIn(item, knowledge)).filter(({ text }) => !holdsPhrase(text, title));
+  const isOfMembers = points.length > 1 && points.every(({ isMember }) => isMember);
+  const roots = new Set(items.flatMap(({ text }) => rootsOf(text)));
+  return points.length ? [{ title, holder, points, isOfMembers, roots }] : [];
 }
 
 const isOwn = ({ text }: Point, others: readonly List[]) =>
@@ -48,33 +42,28 @@ const isOwn = ({ text }: Point, others: readonly List[]) =>
 const isEntry = ({ statement }: Point) => /^.{1,45}(?::| [-–—=]) |：/.test(statement.sentence.text);
 
 function* askWhatBelongs(list: List, others: readonly List[], knowledge: Knowledge): Generator<Candidate> {
-  const alike = others.filter(({ isOfMembers }) => isOfMembers === list.isOfMembers);
-  const foreign = alike.flatMap(({ points }) => points.filter((point) => !isEntry(point) && isOwn(point, [list])));
-  for (const [at, point] of list.points
-    .filter((each) => !isEntry(each) && isOwn(each, others))
-    .slice(0, 3)
-    .entries()) {
-    const gap = ({ text }: Point) => Math.abs(text.length - point.text.length);
-    const wrong = [...foreign]
-      .sort((a, b) => gap(a) - gap(b))
-      .slice(0, 3)
-      .map(({ text }) => text);
-    const isAbout =
-      knowledge.isEnglish && !list.isOfMembers && isName(list.title) && !/s$| (?:of|for) /.test(list.title);
+  const foreign = others.flatMap(({ points, holder }) =>
+    points
+      .filter((point) => !isEntry(point) && isOwn(point, [list]))
+      .map((point) => ({ ...point, isSibling: holder.parent === list.holder.parent })),
+  );
+  const own = list.points.filter((each) => !isEntry(each) && (each.isMember || isOwn(each, others)));
+  for (const [at, point] of own.slice(0, 3).entries()) {
+    const gap = ({ text, isSibling }: (typeof foreign)[number]) =>
+      Math.abs(text.length - point.text.length) + (isSibling ? 0 : 25);
+    const alike = foreign.filter(({ isMember }) => isMember === point.isMember).sort((a, b) => gap(a) - gap(b));
+    const wrong = [...new Map(alike.map((each) => [each.text, each])).values()].slice(0, 3);
+    const isAbout = knowledge.isEnglish && !point.isMember && isName(list.title) && !/s$| (?:of|for) /.test(list.title);
     const prompt = isAbout ? `Which is true of “${list.title}”?` : knowledge.phrases.whichBelongs(list.title);
-    const isContrast = alike.filter(({ holder }) => holder.parent === list.holder.parent).length * 2 > alike.length;
-    const merit =
-      (isContrast ? 5.9 : 4.6) -
-      at * 0.3 -
-      (point.statement.sentence.block.kind === 'item' ? 0 : 2) -
-      (rootsOf(point.text).length < 2 ? 0.8 : 0);
-    yield candidate(
-      mcq(prompt, point.text, wrong),
-      list.title,
-      [point.statement],
-      merit,
-      `${list.holder.text}\n${point.statement.quote}`,
+    const isBullet = point.statement.sentence.block.kind === 'item';
+    const isContrast = wrong.every(({ isSibling }) => isSibling) && point.isMember === list.isOfMembers;
+    const merit = (isContrast ? 5.9 : 4.6) - at * 0.3 - (isBullet ? 0 : 2) - (rootsOf(point.text).length < 2 ? 0.8 : 0);
+    const body = mcq(
+      prompt,
+      point.text,
+      wrong.map(({ text }) => text),
     );
+    yield candidate(body, list.title, [point.statement], merit, `${list.holder.text}\n${point.statement.quote}`);
   }
 }
 
@@ -121,7 +110,7 @@ function matchOf(run: readonly List[], { phrases }: Knowledge): Candidate | null
 }
 
 /** Asks which bullets stand under which of several neighbouring headings. */
-export const listQuestions: Maker = function* (knowledge) {
+export const bulletQuestions: Maker = function* (knowledge) {
   const lists = knowledge.blocks.flatMap((block) => listUnder(block, knowledge));
   for (const siblings of groupBy(lists, ({ holder }) => holder.parent).values()) {
     for (const [at, list] of siblings.entries()) {

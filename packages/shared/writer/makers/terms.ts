@@ -41,7 +41,10 @@ function pointednessOf(mention: Mention, stem: string, knowledge: Knowledge): nu
     ? verbAfterSubject(statement.tokens, mention) !== null
     : mention.from === 1 && SENTENCE_END.test(after) && statement.sentence.block.kind === 'text';
   if (cues < (isSubjectOnly && term.weight >= 2.8 ? 2 : 3)) return -Infinity;
-  if (knowledge.introduced.get(statement)?.includes(term)) return 2;
+  const isOneOfSeveral =
+    /also (?:called|known as) (?:the )?$/.test(before) || /^, \w+, (?:and|or) |^, rather than/.test(after);
+  if (knowledge.introduced.get(statement)?.includes(term))
+    return isOneOfSeveral || term.mentions.length > 40 ? -0.5 : 2;
   const isExample = /(?:such as|including|like|e\.?g\.?,?|for example,?) [^.;]*$|\([^)]*$/.test(before);
   const isListed =
     (/(?:,| and| or) (?:the |an? )?$/.test(before) && mention.from > 2) ||
@@ -80,13 +83,22 @@ function* questionsOn(mention: Mention, knowledge: Knowledge): Generator<Candida
   if (!rivalry) return;
   const { wrong, likeness } = rivalry;
   const isEveryday =
-    knowledge.isEnglish && term.stress < STRESS.listed && !term.isRare && !key.includes(' ') && likeness < 3;
-  const merit = Math.min(term.weight, 4) * 0.65 - (isEveryday ? 1 : 0) + likeness + pointedness - statement.flaw;
+    knowledge.isEnglish && term.kind === 'term' && term.stress < STRESS.listed && !term.isRare && !key.includes(' ');
+  const merit =
+    Math.min(term.weight, 4) * 0.65 -
+    (isEveryday || term.kind === 'place' ? 0.9 : 0) +
+    likeness +
+    pointedness -
+    statement.flaw;
   const concept = term.weight >= STRESS.bold ? term.text : conceptOf(statement, knowledge, term.text);
   const prompt = knowledge.isEnglish ? asQuestion(stem, mention, [key, ...wrong]) : stem;
   yield candidate(mcq(prompt, key, wrong), concept, [statement], merit);
-  if (knowledge.isEnglish && pointedness >= 0.2 && likeness >= 3)
-    yield fixOf({ statement, start, end, key, wrong }, concept, merit - 0.2, knowledge);
+  // A swapped term must make the sentence plainly false, so a fix needs a firm statement or true siblings.
+  const isMarked = term.stress >= STRESS.bold || term.kind !== 'term';
+  const least = pointedness === 2 ? 2.5 : pointedness >= 0.6 ? 3 : pointedness >= 0.2 && isMarked ? 3.4 : Infinity;
+  if (knowledge.isEnglish && likeness >= least && term.kind !== 'place') {
+    yield fixOf({ statement, start, end, key, wrong }, concept, merit - 0.1, knowledge);
+  }
 }
 
 /** Asks for the key terms of each statement. */

@@ -27,6 +27,13 @@ const RUN_ON = 230;
 const UNUSABLE =
   /\?|\b(?:I|[Ww]e|[Oo]ur|[Ll]et['’]s|us|me|my)\b(?<!(?:War|[Pp]hase|[Tt]ype|[a-z]ase|[A-Z][a-z]+) I)|\b(?:[Tt]his|[Tt]hese|[Hh]ere|the (?:former|latter|above|following))\b|^(?:It|Its|They|Their|He|She|His|Her|That|Those|Such|Both|Others?|Another|One|There['’]s|Which|Where|Sometimes \w+s to|Hello|Welcome|Each of|Imagine|Suppose|Consider|Let|Assume)\b|[:：]$|\b(?:photograph|video|website)\b.* show/;
 const FLAWS: [RegExp, number][] = [
+  [
+    /\b(?:red|black|blue|dashed|vertical) (?:line|density|curve|point)|\b[a-z]\d\.?\w\b|\bsee the\b|\b(?:is|are) shown\b|^In other cases|\b(?:or|and|the|of)\.?$/,
+    4,
+  ],
+  // A title that has run into the sentence below it.
+  [/^(?:\S+: )?(\p{Lu}\p{L}{4,})(?: \p{L}+)? \1/u, 4],
+  [/\bsuch an? |\bsoon afterwards\b|\bto \w+ them\.$/, 1.5],
   [/\byour?\b/i, 1.2],
   [/\byou\b.*\byou\b/i, 1.5],
   [
