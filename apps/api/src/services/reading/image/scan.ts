@@ -26,8 +26,9 @@ export type Scan = {
 /** A `page` may be any way up and is read whatever it takes. A `picture` or `figure` is given up if it starts badly. */
 export type Expected = 'page' | 'picture' | 'figure';
 
-const PROMISING = 60;
+const PROMISING: Record<Expected, number> = { page: 60, figure: 60, picture: 86 };
 const MOST_LINES = 500;
+const MOST_REVERSED_LINES = 30;
 const SURE = 78;
 
 export async function scanImage(source: Raster, expected: Expected): Promise<Scan> {
@@ -39,10 +40,16 @@ export async function scanImage(source: Raster, expected: Expected): Promise<Sca
   );
   const { width, height } = map;
   const isProse = lines.filter((line) => line.letters.length > 40).length > 3;
-  if (expected !== 'page' && (score < PROMISING || (expected === 'figure' && isProse)))
+  if (expected !== 'page' && (score < PROMISING[expected] || (expected === 'figure' && isProse)))
     return { angle, width, height, runs: [], lines: [], drawings: [], verdict: 'blank' };
   const language = languageOf(sample.flatMap(({ words }) => words.map((word) => word.text)));
-  let read = await readAll(lines, map, language, language === 'eng' ? sample : []);
+  // Where the longest lines are no words, only what looks like writing is worth the time.
+  let read = await readAll(
+    score < PROMISING.page ? lines.filter((line) => isLikeWriting(line, map)) : lines,
+    map,
+    language,
+    language === 'eng' ? sample : [],
+  );
   const onPaper = isOnPaper(
     grey,
     read.filter(isCertain).map(({ line }) => line),
@@ -66,7 +73,10 @@ export async function scanImage(source: Raster, expected: Expected): Promise<Sca
     );
     const found = (
       await readAll(
-        unread.filter((line) => clutterAround(line, other) < 0.1),
+        unread
+          .filter((line) => isLikeWriting(line, other) && clutterAround(line, other) < 0.1)
+          .sort((a, b) => b.letters.length - a.letters.length)
+          .slice(0, MOST_REVERSED_LINES),
         other,
         language,
       )
@@ -74,9 +84,7 @@ export async function scanImage(source: Raster, expected: Expected): Promise<Sca
     read = [...read.filter((one) => !found.some(({ line }) => shareInside(one.line, line) > 0.5)), ...found];
   }
 
-  const writing = read.filter(
-    ({ line }) => widthOf(line) > line.rise * 3.5 && line.letters.length > 2 && clutterAround(line, map) < 0.12,
-  );
+  const writing = read.filter(({ line }) => isLikeWriting(line, map, 3.5));
   const verdict = verdictOn(read, writing);
   const kept = verdict === 'blank' ? [] : read.filter((one) => isWorthKeeping(one, writing.includes(one), verdict));
   const textLines = kept.map(({ line }) => line);
@@ -122,6 +130,9 @@ function clutterAround(line: TextLine, { flat, width }: BlobMap): number {
   });
   return Math.min(...sides);
 }
+
+const isLikeWriting = (line: TextLine, map: BlobMap, leastLength = 2) =>
+  widthOf(line) > line.rise * leastLength && line.letters.length > 2 && clutterAround(line, map) < 0.12;
 
 function verdictOn(read: ReadLine[], writing: ReadLine[]): Scan['verdict'] {
   const sure = read.filter(isSure);

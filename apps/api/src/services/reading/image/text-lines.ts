@@ -1,6 +1,6 @@
 import { mean } from '@pilfer/shared/basics';
 import { boundsOf, centreX, centreY, gapX, gapY, heightOf, widthOf, type Rect } from '../geometry';
-import { median, quantile, splitWhere } from '../statistics';
+import { median, quantile, shareOf, splitWhere } from '../statistics';
 import { fitBaseline, type Baseline } from './baseline';
 import { fillOf, slicesOf, type Blob, type BlobMap } from './blobs';
 
@@ -212,7 +212,9 @@ export function skewOf(lines: TextLine[]): number {
     .sort((a, b) => b.letters.length - a.letters.length)
     .slice(0, 25);
   const angles = long.map((line) => (Math.atan(slopeOf(line)) * 180) / Math.PI);
-  return angles.length >= 3 ? median(angles) : 0;
+  const angle = median(angles);
+  // The chance lines in a picture point every way.
+  return angles.length >= 3 && shareOf(angles, (other) => Math.abs(other - angle) < 5) > 0.6 ? angle : 0;
 }
 
 /** The middle slope between the feet of distant letters, which descenders do not sway. */
