@@ -79,7 +79,9 @@ export function separateDiagrams(sheet: Sheet, drawings: Drawing[]): { sheet: Sh
       !(hasCapitals && /^\p{Ll}+\b/u.test(note.text));
     const labels = near.filter((note) => isWorded(note) && isClear(note) && !inView.includes(note.text.toLowerCase()));
     const isClipping = near.filter((note) => CITATION.test(note.text)).length >= near.length / 4;
-    if (!isChart && !isClipping && labels.length >= 2 && near.filter(isWorded).length >= LEAST_LABELS)
+    // In pixels, a photograph's caption can fall apart into what look like a few labels.
+    const least = sheet.measured && lengthOf(prose) > 600 ? LEAST_LABELS + 2 : LEAST_LABELS;
+    if (!isChart && !isClipping && labels.length >= 2 && near.filter(isWorded).length >= least)
       diagrams.push({
         frame,
         labels: labels.map(({ left, top, right, bottom, text }) => ({ left, top, right, bottom, text })),

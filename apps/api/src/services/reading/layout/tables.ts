@@ -98,7 +98,8 @@ function isPlausible(table: Table, isGrid: boolean): boolean {
     .flat(2)
     .map((line) => line.size);
   const isOneSize = shareOf(sizes, (size) => Math.abs(size / median(sizes) - 1) < 0.3) > 0.8;
-  const isProse = filled.length > 12 && shareOf(texts, (text) => /^\p{Ll}.{28}/u.test(text)) > 0.6;
+  // The first column of a table names things. One that carries on mid-sentence is prose beside other prose.
+  const isProse = shareOf(table, ([first]) => /^\p{Ll}\S*( \S+){3}/u.test(first?.[0]?.text ?? '')) > 0.35;
   return (
     !isListed &&
     isOneSize &&
