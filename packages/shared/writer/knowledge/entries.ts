@@ -1,8 +1,8 @@
 import { isFunctionWord } from '../../gate/language';
-import { fold, UNSPACED, wordsOf } from '../../gate/words';
+import { numberless, UNSPACED, wordsOf } from '../../gate/words';
 import type { Block } from '../layout/blocks';
 import { isTelling, titleOf } from '../layout/titles';
-import { PLAIN_NOUNS } from '../lexicon/common';
+import { PLAIN_ADJECTIVES, PLAIN_NOUNS } from '../lexicon/common';
 import { isAuxiliary, isFinite } from '../prose/tagger';
 import type { Statement } from '../prose/statements';
 
@@ -23,6 +23,12 @@ export function groupUnder(block: Block | null): string {
   return `under ${block ? blockIds.get(block) : 'nothing'}`;
 }
 
+/** "process", "good", "final essential topic" */
+const isPlain = (words: readonly string[]) =>
+  words
+    .map(numberless)
+    .every((word, at) => PLAIN_ADJECTIVES.has(word) || (at === words.length - 1 && PLAIN_NOUNS.has(word)));
+
 /** Words that label a line rather than name a thing. */
 const LABEL =
   /^(?:note|nb|e\.?g\.?|ex|example|def|definition|pro|con|(?:dis)?advantage|answer|question|summary|tip|goal|aim|result|problem|solution|important|remember|warning|key|idea|reason|cause|effect|symptom|treatment|source|date|topic|name|title|author|purpose|formula|use|type|reminder|location|q|a)s?$/i;
@@ -41,7 +47,7 @@ export function isName(text: string, isEntry = false): boolean {
     return false;
   return (
     !isFunctionWord(words.at(-1) ?? '') &&
-    !(isEntry ? LABEL.test(text) : PLAIN_NOUNS.has(fold(text))) &&
+    !(isEntry ? LABEL.test(text) : isPlain(words)) &&
     !/^\w+ing the |^(?:step|day|week|part|how|why|what|if|when|to|in|for|following|folgenden?)\b/i.test(text)
   );
 }

@@ -30,6 +30,8 @@ function readTraits({ key, text, kind, stress, isRare, mentions }: Term) {
     length: words.length,
     isAcronym: /^[A-Z\d/]{2,}$/.test(text),
     isAbstract: ABSTRACT.test(text),
+    isAdjective: words.length === 1 && kind === 'term' && /(?:ous|ic|ear|ete|ical|ive)$/.test(text),
+    words,
     isAgent: AGENT.test(text),
     isEveryday: stress < STRESS.listed && !isRare && words.length === 1 && kind === 'term',
     isPassing: stress === STRESS.none && mentions.length < 2 && kind === 'term',
@@ -84,11 +86,15 @@ export function likenessOf(term: Term, other: Term): number {
   const b = traitsOf(other);
   if (term.kin.has(other.key) || a.padded.includes(b.padded) || b.padded.includes(a.padded)) return -Infinity;
   if (term.stress + other.stress < 2 * STRESS.defined && sharedWith(term.kin, other.kin).length) return -Infinity;
+  const [short, long] = a.length < b.length ? [a, b] : [b, a];
+  if (a.head === b.head && short.words.every((word) => long.words.includes(word))) return -Infinity;
   const groups = sharedWith(term.groups, other.groups);
   const beside = groups.length ? (groups.every((group) => group.startsWith('listed')) ? 1.6 : 2.2) : 0;
   const kind = term.kind === other.kind ? SAME_KIND[term.kind] : beside ? -0.5 : -4;
   const mismatch =
-    (a.isAgent === b.isAgent ? 0 : 1) + (b.isEveryday || (b.isPassing && term.stress >= STRESS.bold) ? 0.6 : 0);
+    (a.isAgent === b.isAgent ? 0 : 1) +
+    (a.isAdjective === b.isAdjective ? 0 : 1) +
+    (b.isEveryday || (b.isPassing && term.stress >= STRESS.bold) ? 0.6 : 0);
   return (
     beside + kind - mismatch + formLikeness(term, other, a, b) + useLikeness(term, other, Math.abs(a.place - b.place))
   );

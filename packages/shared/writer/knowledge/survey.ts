@@ -82,7 +82,7 @@ function noteOtherTerms({ text, tokens, sentence }: Statement, glossary: Glossar
   const isInName = (at: number) => names.some(({ from, to }) => at >= from && at <= to);
   for (const span of [...names, ...nounPhrasesOf(tokens).filter(({ to }) => !isInName(to))]) {
     const phrase = textOf(text, tokens, span);
-    if (/['’]s$/.test(phrase) || !/\p{L}{2}/u.test(phrase)) continue;
+    if (/['’]s$|(?:^| )[a-z][A-Z]?(?: |$)(?<! v )/.test(phrase) || !/\p{L}{2}/u.test(phrase)) continue;
     const term = glossary.add(phrase, verbAfterSubject(tokens, span) === null ? STRESS.none : STRESS.subject);
     if (verbAfterSubject(tokens, span) !== null) term.groups.add(`listed as subjects ${sentence.number}`);
     const alias = /^ \(([^()]{2,30})\)|^, (?:or|also called|also known as) (?:the )?([\w -]{3,30})[,.]/.exec(

@@ -10,6 +10,8 @@ import { candidate, shortened, type Candidate } from './candidate';
 export type Gap = { statement: Statement; start: number; end: number; key: string; wrong: string[] };
 
 const LONGEST_STEM = 200;
+/** What only may be so stays true of other things too. */
+const HEDGED = /\b(?:may|might|sometimes|often|one way)\b/;
 /** It would rule out the options of another gender. */
 const GENDERED_ARTICLE = /^(?:Der|Die|Das|Eine?|L[ae]|Les|Une?|El|Los|Las|Una|Il|Lo|Gli|Os?|Het|De) $|^L['’]$/;
 
@@ -71,7 +73,14 @@ export function fixOf(
   const { text } = statement;
   const mark = /^[.,;:]?/.exec(text.slice(end))?.[0] ?? '';
   const isFree = (start === 0 || text[start - 1] === ' ') && /^(?: [^(]|$)/.test(text.slice(end + mark.length));
-  if (!isFree || text.length > 200 || statement.flaw > 0.7 || !SENTENCE_END.test(text) || /, (?:or|also) /.test(text))
+  if (
+    !isFree ||
+    text.length > 200 ||
+    statement.flaw > 0.7 ||
+    HEDGED.test(text) ||
+    !SENTENCE_END.test(text) ||
+    /, (?:or|also) /.test(text)
+  )
     return null;
   const needsArticle = /\ban? $/i.test(text.slice(0, start));
   const planted = wrong.find(

@@ -75,14 +75,15 @@ function* askWhoseItIs(list: List, others: readonly List[], knowledge: Knowledge
   const titles = [...new Set(named.map(({ title }) => title))].sort((a, b) => isLike(b) - isLike(a));
   if (list.isOfMembers || !isName(list.title)) return;
   for (const point of list.points.filter(
-    (each) => !isEntry(each) && isOwn(each, others) && rootsOf(each.text).length >= 3,
+    (each) => !isEntry(each) && isOwn(each, others) && rootsOf(each.text).length >= 2 && !each.isMember,
   )) {
+    const isTellingBullet = point.statement.sentence.block.kind === 'item' && rootsOf(point.text).length >= 3;
     const body = mcq(knowledge.phrases.whichTerm(point.text), list.title, titles.slice(0, 3));
     yield candidate(
       body,
       list.title,
       [point.statement],
-      point.statement.sentence.block.kind === 'item' ? 6.2 : 4,
+      isTellingBullet ? 6.4 : 3.8,
       `${list.holder.text}\n${point.statement.quote}`,
     );
   }

@@ -15,7 +15,7 @@ export type Statement = {
 };
 
 const OPENER =
-  /^(?:(?:however|therefore|thus|conversely|moreover|furthermore|in addition|additionally|also|finally|similarly|likewise|in contrast|by contrast|on the other hand|in fact|indeed|consequently|as a result|in other words|that is|in general|in particular|accordingly|nevertheless|meanwhile|instead|later|eventually|again|now|okay|ok|alright|all right|um|uh|well|basically|today|of course|for example|for instance|note|nb|remember|important)[,:] |(?:and|but|so|yet|then|finally|now(?! that)|okay|however|thus|instead(?! of)|note that|remember that|recall that) )+/i;
+  /^(?:(?:however|therefore|thus|conversely|moreover|furthermore|in addition|additionally|also|finally|similarly|likewise|in contrast|by contrast|on the other hand|in sum|in short|in fact|indeed|consequently|as a result|in other words|that is|in general|in particular|accordingly|nevertheless|meanwhile|instead|later|eventually|again|now|okay|ok|alright|all right|um|uh|well|basically|today|of course|for example|for instance|note|nb|remember|important)[,:] |(?:and|but|so|yet|then|finally|now(?! that)|okay|however|thus|instead(?! of)|note that|remember that|recall that) )+/i;
 const PREAMBLE = /^.{0,160}\b(?:[Yy]ou|[Ww]e) (?:will |can |to |now )?(?:learn|know|recall|saw|see|note) that /;
 const INTERJECTION =
   /, (?:however|for example|for instance|by contrast|in contrast|on the other hand|in turn|of course|you know|therefore),| (?:also|thus|therefore|sort of|kind of)(?<!(?:but|not|a|the|this|what|any) (?:also|sort of|kind of))(?= (?!called|known|referred))| \((?:see|to be|as|pro tip|cf)\b[^()]*\)/g;
