@@ -1,9 +1,11 @@
-import { fold, initialsOf } from '../../gate/words';
+import { fold, initialsOf, rootsOf } from '../../gate/words';
 import type { Description, Knowledge } from './survey';
 import type { Mention, Term } from './terms';
 
 const RENAMES =
   /^(?:(?:,| is| are)? (?:also |often |commonly |sometimes )*(?:called|known as|referred to as|termed)|, or(?: simply)?)(?: the| an?)? $/;
+const PART_OF =
+  /^,? (?:(?:arises?|branch(?:es)?) from|such as|includ\w+|(?:is|are) (?:an? )?(?:kind|type|form|part|branch)\w* of)(?: the| an?)? $/;
 const ANOTHER_NAME = /^,? or(?: the| an?)? $/;
 
 function link(one: Term, other: Term | undefined): void {
@@ -23,6 +25,16 @@ function linkNames(mentions: readonly Mention[]): void {
   }
 }
 
+/** What is true of a whole is often true of its parts and kinds: "marginal arteries arise from the coronary artery". */
+function linkParts(mentions: readonly Mention[], terms: Knowledge['terms']): void {
+  mentions.forEach(({ term, statement, end }, at) => {
+    const next = mentions[at + 1];
+    if (!next || !PART_OF.test(statement.text.slice(end, next.start))) return;
+    link(term, next.term);
+    link(term, terms.get(next.term.key.replace(/^\S+ /, '')));
+  });
+}
+
 /** "heparin: short-acting anticoagulant stored in…" makes heparin a kind of anticoagulant. */
 function linkGenus({ term, text, statement }: Description, mentions: readonly Mention[]): void {
   const head = text.split(/ (?:that|which|of|in|for|by|with|from|to) /)[0] ?? '';
@@ -30,6 +42,7 @@ function linkGenus({ term, text, statement }: Description, mentions: readonly Me
   for (const mention of mentions)
     if (mention.start >= start && mention.end <= start + head.length) link(term, mention.term);
   term.neighbours.add(`is ${fold(head).split(' ').at(-1)}`);
+  for (const root of rootsOf(text).slice(0, 8)) term.neighbours.add(`about ${root}`);
 }
 
 /** Finds the terms that must never stand as each other's wrong answer, and knows a person by their surname. */
@@ -40,7 +53,10 @@ export function linkKin({ terms, descriptions, mentionsIn }: Knowledge): void {
     const surname = term.kind === 'person' ? terms.get(term.key.split(' ').at(-1) ?? '') : undefined;
     if (surname && surname.kind !== 'term') surname.kind = 'person';
   }
-  for (const mentions of mentionsIn.values()) linkNames(mentions);
+  for (const mentions of mentionsIn.values()) {
+    linkNames(mentions);
+    linkParts(mentions, terms);
+  }
   for (const description of descriptions) {
     if (description.source !== 'predicate') linkGenus(description, mentionsIn.get(description.statement) ?? []);
   }

@@ -2,9 +2,12 @@ import { STRESS, type Term } from './terms';
 
 const ABSTRACT = /(?:tion|sion|sis|ism|ment|ity|ance|ence|ing|ure|age|ship|ness|phase|cy)s?$/;
 const AGENT = /(?:ist|ian|[^s]ant|mer|yer)s?$/;
-const WEAK_NEIGHBOUR = /^(?:the|an?|of|and) _|_ (?:is|are)$/;
-const SAME_KIND = { term: 0, name: 1.2, place: 1.7, person: 3 };
+const WEAK_NEIGHBOUR = /^(?:the|an?|of|and) _|_ (?:is|are)$|^about /;
+/** One place may lie within another, so places take their wrong answers from families alone. */
+const SAME_KIND = { term: 0, name: 1.2, place: -4, person: 3 };
 
+/** Substances, conditions and creeds. */
+const ENDINGS = [/(?:[^a]in|ase|ose)s?$/, /(?:[^r]ia|osis|itis|rrhage|pathy)$/, /ism$/];
 const OPPOSED = [
   /^(?:left|right) /,
   /^(?:upper|middle|lower|superior|inferior|anterior|posterior) /,
@@ -24,7 +27,8 @@ function readTraits({ key, text, kind, stress, isRare, mentions }: Term) {
   return {
     padded: ` ${key} `,
     head,
-    ending: head.length > 5 ? head.slice(-4) : key,
+    ending:
+      ENDINGS.find((pattern) => head.length > 5 && pattern.test(text)) ?? (head.length > 5 ? head.slice(-4) : key),
     opening: words.length > 1 ? words[0] : key,
     opposition: OPPOSED.findIndex((pattern) => pattern.test(key)),
     length: words.length,
@@ -90,7 +94,7 @@ export function likenessOf(term: Term, other: Term): number {
   if (a.head === b.head && short.words.every((word) => long.words.includes(word))) return -Infinity;
   const groups = sharedWith(term.groups, other.groups);
   const beside = groups.length ? (groups.every((group) => group.startsWith('listed')) ? 1.6 : 2.2) : 0;
-  const kind = term.kind === other.kind ? SAME_KIND[term.kind] : beside ? -0.5 : -4;
+  const kind = term.kind === other.kind ? SAME_KIND[term.kind] : beside > 2 ? -0.5 : -4;
   const mismatch =
     (a.isAgent === b.isAgent ? 0 : 1) +
     (a.isAdjective === b.isAdjective ? 0 : 1) +

@@ -88,7 +88,7 @@ mean,median,mode,variance,standard deviation
 derivative,integral,limit,asymptote
 inflation,deflation,unemployment,recession,economic growth
 demand,supply,price,revenue,profit,utility
-quantity demanded,quantity supplied,market demand,consumer surplus
+quantity demanded,quantity supplied,equilibrium price,consumer surplus
 demand schedule,demand curve,supply schedule,budget constraint
 law of demand,law of supply,law of diminishing returns,elasticity of demand
 focus,epicentre,fault line,aftershock

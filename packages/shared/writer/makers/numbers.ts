@@ -103,7 +103,11 @@ export const numberQuestions: Maker = function* (knowledge) {
       const concept = conceptOf(statement, knowledge, dated ?? key);
       yield candidate(mcq(prompt, key, wrong), concept, [statement], merit - flaw);
       // A lone number in a sentence would be the obvious thing to tap.
-      const isFixable = knowledge.isEnglish && merit >= 5.4 && (statement.text.match(/\d+\S* \D/g)?.length ?? 0) > 1;
+      const isFixable =
+        knowledge.isEnglish &&
+        merit >= 5.4 &&
+        !statement.text.slice(0, start).includes('(') &&
+        (statement.text.match(/\d+\S* \D/g)?.length ?? 0) > 1;
       if (isFixable)
         yield fixOf({ statement, start, end: start + key.length, key, wrong }, concept, merit - flaw, knowledge);
     }
