@@ -1,4 +1,4 @@
-import type { Change, Deletion, SyncedTable } from '../schemas';
+import type { Change, Deletion } from '../schemas';
 
 type Author = 'reader' | 'student';
 /** The parts of a row that decide between two versions of it. */
@@ -17,7 +17,7 @@ export function supersedes(incoming: Version, held: Version | undefined): boolea
 }
 
 /** The ids whose deletion takes this row with it. Sessions and deletions outlive everything. */
-export function ownersOf(table: SyncedTable, row: { id: string; courseId?: string }): string[] {
+export function ownersOf(table: string, row: { id: string; courseId?: string }): string[] {
   if (table === 'session' || table === 'deletion') return [];
   return row.courseId === undefined ? [row.id] : [row.id, row.courseId];
 }

@@ -1,0 +1,5 @@
+import type { AppStore } from '@/store/types';
+import { watchClock, watchNetwork } from './surroundings';
+
+/** What runs in the background while the app is open. Each starts once the data is loaded, and returns its stop. */
+export const WATCHERS: ((store: AppStore) => () => void)[] = [watchClock, watchNetwork];

@@ -1,0 +1,10 @@
+/** Runs tasks one after another, in the order given. A failed task does not stop the next. */
+export function createTurns() {
+  let last: Promise<unknown> = Promise.resolve();
+  return <Result>(task: () => Promise<Result>): Promise<Result> => {
+    const result = last.then(task);
+    last = result.catch(() => undefined);
+    return result;
+  };
+}
+export type Turns = ReturnType<typeof createTurns>;
