@@ -1,19 +1,17 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
+export const project = (name: string, include: string) => ({
+  resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile/src', import.meta.url)) } },
+  test: { name, include: [include], testTimeout: 120_000, hookTimeout: 120_000 },
+});
+
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: 'shared', include: ['packages/shared/**/*.test.ts'], testTimeout: 60_000 } },
-      { test: { name: 'api', include: ['apps/api/**/*.test.ts'], testTimeout: 120_000, hookTimeout: 120_000 } },
-      {
-        test: {
-          name: 'phone-logic',
-          include: ['apps/mobile/**/*.node.test.ts'],
-          testTimeout: 120_000,
-          hookTimeout: 120_000,
-        },
-      },
+      project('shared', 'packages/shared/**/*.test.ts'),
+      project('api', 'apps/api/**/*.test.ts'),
+      project('phone-logic', 'apps/mobile/**/*.node.test.ts'),
     ],
   },
 });

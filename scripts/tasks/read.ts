@@ -1,7 +1,5 @@
-import { readFile, stat } from 'node:fs/promises';
-import { LIMITS } from '@pilfer/shared/schemas';
-import { createReader, RefusedFile } from '../../apps/api/src/services/reading';
-import { refusals } from '../../apps/api/src/services/reading/refusal';
+import { createReader } from '../../apps/api/src/services/reading';
+import { load, refusalOf } from '../files/load';
 
 const files = process.argv.slice(2);
 if (!files.length) {
@@ -9,25 +7,15 @@ if (!files.length) {
   process.exit(2);
 }
 
-async function load(file: string): Promise<Uint8Array> {
-  const missing = () => {
-    throw new RefusedFile({ code: 'unreadable', message: 'This file cannot be opened. Check its path.' });
-  };
-  const { size } = await stat(file).catch(missing);
-  if (size > LIMITS.fileBytes) throw refusals.tooManyBytes(size);
-  return readFile(file).catch(missing);
+const reader = createReader();
+
+async function read(file: string) {
+  const { pages, figures, needsReview } = await reader.read([{ name: file, bytes: await load(file) }]);
+  return { pages, figures: figures.map(({ page, labels }) => ({ page, labels })), needsReview };
 }
 
-const reader = createReader();
 for (const file of files) {
-  try {
-    const { pages, figures, needsReview } = await reader.read([{ name: file, bytes: await load(file) }]);
-    console.log(
-      JSON.stringify({ file, pages, figures: figures.map(({ page, labels }) => ({ page, labels })), needsReview }),
-    );
-  } catch (error) {
-    const refusal = error instanceof RefusedFile ? error.refusal : { code: 'unreadable', message: String(error) };
-    console.log(JSON.stringify({ file, error: refusal }));
-  }
+  const result = await read(file).catch((error: unknown) => ({ error: refusalOf(error) }));
+  console.log(JSON.stringify({ file, ...result }));
 }
 await reader.close();
