@@ -1,4 +1,5 @@
 import { combineReducers } from '@reduxjs/toolkit';
+import { lockSlice } from '@/features/lock/slice';
 import { syncSlice } from '@/features/sync/slice';
 import { clockSlice } from './clock';
 import { recordsReducer } from './records/slice';
@@ -6,5 +7,6 @@ import { recordsReducer } from './records/slice';
 export const rootReducer = combineReducers({
   records: recordsReducer,
   clock: clockSlice.reducer,
+  lock: lockSlice.reducer,
   sync: syncSlice.reducer,
 });

@@ -1,10 +1,12 @@
-import { Tabs } from 'expo-router';
+import { Redirect, Tabs } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Settings from 'lucide-react-native/icons/settings';
 import Sun from 'lucide-react-native/icons/sun';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { selectOnboarded } from '@/features/lock/selectors';
+import { useAppSelector } from '@/store/hooks';
 import { FONT, usePalette } from '@/theme';
 
 const TABS: [name: string, title: string, icon: LucideIcon][] = [
@@ -17,6 +19,7 @@ const TABS: [name: string, title: string, icon: LucideIcon][] = [
 export function TabsLayout() {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
+  if (!useAppSelector(selectOnboarded)) return <Redirect href="/onboarding" />;
   return (
     <Tabs
       screenOptions={{

@@ -1,5 +1,6 @@
+import { watchLocks } from '@/features/lock/watch';
 import type { AppStore } from '@/store/types';
 import { watchClock, watchNetwork } from './surroundings';
 
 /** What runs in the background while the app is open. Each starts once the data is loaded, and returns its stop. */
-export const WATCHERS: ((store: AppStore) => () => void)[] = [watchClock, watchNetwork];
+export const WATCHERS: ((store: AppStore) => () => void)[] = [watchClock, watchNetwork, watchLocks];
