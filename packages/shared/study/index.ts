@@ -1,3 +1,5 @@
+export * from './picker';
 export * from './progress';
 export * from './ranks';
+export * from './streak';
 export * from './topics';
