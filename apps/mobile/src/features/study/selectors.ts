@@ -1,7 +1,11 @@
 import { compareText, groupBy } from '@pilfer/shared/basics';
+import { ALL_DAY_SCHEDULE } from '@pilfer/shared/lock';
 import type { Question } from '@pilfer/shared/schemas';
-import { answerLog, arrangeTopics, masteredTopics, progressOf, ranksOf } from '@pilfer/shared/study';
+import { answerLog, arrangeTopics, masteredTopics, progressOf, ranksOf, streakOf } from '@pilfer/shared/study';
 import { createSelector } from '@reduxjs/toolkit';
+import { selectAllowance } from '@/features/plans/selectors';
+import { selectToday } from '@/store/clock';
+import { ONLY } from '@/store/records';
 import type { AppState } from '@/store/types';
 
 const tables = (state: AppState) => state.records.tables;
@@ -50,3 +54,19 @@ const selectTopicShapes = createSelector(
 export const selectTopics = createSelector([selectTopicShapes, selectProgress], (shapes, progress) =>
   masteredTopics(shapes, progress),
 );
+
+export const selectStreak = createSelector(
+  [selectSessions, (state: AppState) => (tables(state).lock[ONLY]?.schedule ?? ALL_DAY_SCHEDULE).days, selectToday],
+  streakOf,
+);
+
+/** The questions that a session may ask: of the plan's types, not retired, and with any image on this phone. */
+export const selectPlayable = createSelector(
+  [selectQuestions, selectAllowance, selectProgress],
+  (questions, { questionTypes }, { retired }) =>
+    questions.filter(
+      (question) => questionTypes.includes(question.type) && !retired.has(question.id) && question.type !== 'label',
+    ),
+);
+
+export const selectPlayableCount = (state: AppState) => selectPlayable(state).length;
