@@ -35,6 +35,15 @@ export const TABLES = {
     /** Materials from before sign-in that the student chose not to upload. */
     keptLocal: z.array(idSchema),
   }),
+  /** The images of a material that are on the phone. Each is a file named by its key. */
+  picture: z.object({ id: idSchema, courseId: idSchema.optional(), keys: z.array(z.string()) }),
+  /** A material whose files the server lacks. With a refusal it waits for Retry. */
+  upload: z.object({
+    id: idSchema,
+    courseId: idSchema,
+    files: z.array(z.object({ key: z.string(), type: z.string() })),
+    refusal: z.string().nullable(),
+  }),
   /** The last answer of the store, for when it cannot be reached. */
   entitlement: entitlementSchema.extend(only),
 };
