@@ -8,6 +8,8 @@ import { ModelFailure, runModel } from '../../services/model';
 import { findIntake, saveIntake, saveProcessing, writingIs } from './materials.intake';
 
 const RUN_LIMIT_MS = 2 * 60 * 60 * 1000;
+/** The detail of any other fault may quote the notes. */
+const LOGGED_IN_DETAIL: ModelFailure['fault'][] = ['misconfigured', 'unreachable', 'slow', 'garbled', 'nothing-kept'];
 
 export const awaitsReview = ({ pages }: Pick<Notes, 'pages'>) => pages.some((page) => page.needsReview);
 export const isWriting = ({ writing }: Processing) => writing.state === 'queued' || writing.state === 'running';
@@ -58,8 +60,7 @@ function giveUp({ log }: Backend, claim: Claim, error: unknown): Promise<void> {
   if (!(error instanceof ModelFailure))
     return endRun(claim, writingIs('failed', 'The questions could not be written. Try again.'));
   const { fault, detail, message } = error;
-  // The detail of any other fault may quote the notes.
-  log.warn({ fault, ...(fault === 'misconfigured' && { detail }) }, 'A run of the model failed');
+  log.warn({ fault, ...(LOGGED_IN_DETAIL.includes(fault) && { detail }) }, 'A run of the model failed');
   return endRun(claim, writingIs('failed', message));
 }
 
