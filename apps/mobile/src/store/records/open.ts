@@ -1,7 +1,7 @@
 import { notesSchema, type NotePage } from '@pilfer/shared/schemas';
 import type { Thunk } from '../types';
 import { commit, eraseRows } from './commit';
-import { decode, notesFileOf, RECORD_PREFIX, SALVAGE_PREFIX, type Stored } from './format';
+import { decode, keyOf, notesFileOf, RECORD_PREFIX, SALVAGE_PREFIX, type Stored } from './format';
 import { recordsChanged, recordsLoaded, recordsRefused } from './slice';
 import { sweep } from './sweep';
 import { ONLY, type NotesHead } from './tables';
@@ -22,13 +22,13 @@ export const openRecords = (): Thunk<Promise<void>> => async (dispatch, getState
   }
   dispatch(recordsLoaded({ put, damaged }));
 
-  const { tables } = getState().records;
-  const swept = sweep(tables, []);
+  const swept = sweep(getState().records.tables, []);
   if (swept.length) dispatch(recordsChanged({ put: [], removed: swept }));
+  const { tables } = getState().records;
   await Promise.allSettled([
     eraseRows(swept, services),
     dispatch(nameDevice()),
-    // Files left by an import that was cut short. A damaged entry may still own some.
+    // Files left by an import or a deletion that was cut short. A damaged entry may still own some.
     services.files.materialIds().then(async (ids) => {
       const owned = (id: string) => tables.material[id] ?? tables.notes[id] ?? damaged.find((key) => key.endsWith(id));
       for (const id of ids.filter((id) => !owned(id))) await services.files.remove(id);
@@ -53,8 +53,11 @@ export const eraseRecords =
   async (dispatch, _getState, { diskTurns, entries, files }) => {
     await diskTurns(async () => {
       const found = [...(await entries.readAll(RECORD_PREFIX)), ...(await entries.readAll(SALVAGE_PREFIX))];
-      await entries.remove(found.map(([key]) => key));
+      // The owner goes last, or an erasure cut short would leave rows for the next account to inherit.
+      const owner = keyOf('account', ONLY);
+      await entries.remove(found.map(([key]) => key).filter((key) => key !== owner));
       for (const id of await files.materialIds()) await files.remove(id);
+      await entries.remove([owner]);
       dispatch(recordsLoaded({ put: [], damaged: [] }));
     });
     await dispatch(nameDevice());
