@@ -31,14 +31,16 @@ export function createApi(baseURL: string | null, vault: TokenVault, config?: Ax
 
   async function refresh(stale: Tokens): Promise<Tokens> {
     const held = await vault.read();
-    if (!held) throw signedOut();
+    // A call that began under one account is never repeated under another.
+    if (!held || held.accountId !== stale.accountId) throw signedOut();
     if (held.token !== stale.token) return held;
     const reply = await open({ method: 'POST', url: '/auth/refresh', data: { refreshToken: held.refreshToken } });
     const { token, refreshToken } = grantSchema.parse(reply);
     // The student may have signed out while the reply was on its way.
     if ((await vault.read())?.refreshToken !== held.refreshToken) throw signedOut();
-    await vault.write({ token, refreshToken });
-    return { token, refreshToken };
+    const fresh = { ...held, token, refreshToken };
+    await vault.write(fresh);
+    return fresh;
   }
 
   async function call(request: AxiosRequestConfig): Promise<unknown> {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const tokensSchema = z.object({ token: z.string(), refreshToken: z.string() });
+export const tokensSchema = z.object({ token: z.string(), refreshToken: z.string(), accountId: z.string().optional() });
 export type Tokens = z.infer<typeof tokensSchema>;
 export const TOKENS_KEY = 'pilfer.tokens';
 

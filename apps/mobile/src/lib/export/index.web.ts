@@ -1,0 +1,8 @@
+export async function offerJsonFile(name: string, json: string): Promise<void> {
+  const href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), 60_000);
+}
+
+/** A download leaves no copy with the app. */
+export function forgetJsonFile(): void {}
