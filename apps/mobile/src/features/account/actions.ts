@@ -39,7 +39,9 @@ export const acceptGrant =
     const keptLocal = [...(before?.keptLocal ?? []), ...keepLocal];
     const cursor = before?.cursor ?? null;
     await dispatch(
-      commit(() => [{ table: 'account', row: { id: ONLY, accountId: id, email, state: 'signed-in', cursor, keptLocal } }]),
+      commit(() => [
+        { table: 'account', row: { id: ONLY, accountId: id, email, state: 'signed-in', cursor, keptLocal } },
+      ]),
     );
   };
 

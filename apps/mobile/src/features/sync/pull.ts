@@ -27,7 +27,9 @@ export const pullChanges =
     let since = fromStart ? undefined : (selectAccount(getState())?.cursor ?? undefined);
     let more = true;
     while (more && selectSyncOwner(getState()) === owner) {
-      const page = pullReplySchema.safeParse(await api.call({ url: '/sync', params: { since }, timeout: TIMEOUT_MS })).data;
+      const page = pullReplySchema.safeParse(
+        await api.call({ url: '/sync', params: { since }, timeout: TIMEOUT_MS }),
+      ).data;
       if (!page) throw new Error('The server’s answer could not be read.');
       const changes = page.changes.flatMap(soundPartOf);
       await dispatch(
