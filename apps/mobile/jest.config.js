@@ -4,7 +4,12 @@ const ES_MODULES =
 const project = (platform) => {
   const babel = [
     'babel-jest',
-    { presets: [require.resolve('expo/internal/babel-preset')], caller: { name: 'metro', bundler: 'jest', platform } },
+    {
+      presets: [require.resolve('expo/internal/babel-preset')],
+      // Metro handles import() in the app. Jest cannot without Node's experimental modules.
+      plugins: [require.resolve('babel-plugin-dynamic-import-node')],
+      caller: { name: 'metro', bundler: 'jest', platform },
+    },
   ];
   return {
     displayName: platform,
