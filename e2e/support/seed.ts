@@ -106,6 +106,8 @@ export async function seedPhone(page, rows, path = '/') {
     const held = pages ? { ...row, pageCount: pages.length, needsReview: false } : row;
     return [`pilfer/${table}/${row.id}`, JSON.stringify({ v: 1, unsent: 'stamp' in row, row: held })];
   });
+  const entitlement = all.findLast(({ table }) => table === 'entitlement')?.row;
+  if (entitlement) entries.push(['pilfer-billing/account', JSON.stringify({ entitlement })]);
   await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto('/blank');
   await inDatabase(page, 'pilfer-entries', 'entries', entries);

@@ -1,0 +1,1 @@
+export { CourseEditScreen as default } from '@/features/courses/CourseEditScreen';
