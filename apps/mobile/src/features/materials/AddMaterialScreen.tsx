@@ -14,13 +14,15 @@ import { Eyebrow, Subhead } from '@/components/Type';
 import { selectCourse } from '@/features/courses/selectors';
 import { selectAllowance } from '@/features/plans/selectors';
 import { useGate } from '@/features/plans/useGate';
+import { selectPlayable } from '@/features/study/selectors';
 import { useAppSelector } from '@/store/hooks';
 import { ON_SOLID } from '@/theme';
 import { Gone } from './Gone';
 import { KINDS } from './kinds';
 import { MaterialList } from './MaterialList';
-import { selectCourseMaterials, selectPlayable, selectSlotsUsed } from './selectors';
+import { selectCourseMaterials, selectSlotsUsed } from './selectors';
 import { selectStatus } from './status';
+import { useImports } from './useImports';
 
 export function AddMaterialScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -34,6 +36,7 @@ export function AddMaterialScreen() {
   const used = useAppSelector(selectSlotsUsed);
   const allowance = useAppSelector(selectAllowance);
   const gate = useGate();
+  const imports = useImports(id);
   // A failure to load shows when questions are written.
   useEffect(() => void prepareWriter().catch(() => undefined), []);
   if (!course) return <Gone what="course" />;
@@ -56,9 +59,16 @@ export function AddMaterialScreen() {
       }
     >
       <Line gap="md" wrap style={styles.tiles}>
+        {tile('scan', () => router.push(`/course/${id}/scan`))}
+        {tile('pdf', imports.addPdfs)}
+        {tile('photo', imports.addPhotos)}
         {tile('text', () => router.push(`/course/${id}/paste`))}
       </Line>
       {!allowance.subscribed && <Eyebrow>{`${used} of ${allowance.materials} free materials`}</Eyebrow>}
+      {imports.busy && <Banner tone="brand" message="Getting your files ready" />}
+      {imports.problems.map((problem, at) => (
+        <Banner key={at} tone="bad" message={problem} />
+      ))}
       {settled && own < SESSION_LENGTH && (
         <Banner
           message={`These notes give ${countOf(own, 'question')} that you can play, and a session needs ${SESSION_LENGTH}. Add more notes: definitions, lists and steps work best.`}

@@ -33,7 +33,7 @@ function MaterialCard({ material }: { material: Material }) {
   const marks: Partial<Record<Stage, React.ReactNode>> = {
     ready: <Pill label="Ready" tone="good" icon={Check} />,
     failed: <Pill label="Failed" tone="bad" />,
-    review: <Pill label="Check text" tone="warn" onPress={open} />,
+    review: <Pill label="Check text" tone="warn" onPress={() => router.push(`/material/${material.id}/text`)} />,
     offline: <CloudOff color={textSoft} size={22} />,
   };
   return (

@@ -1,9 +1,10 @@
 import { placeDrafts, reviseBank } from '@pilfer/shared/bank';
 import { dayOf } from '@pilfer/shared/basics';
 import { LIMITS, type Draft, type Material, type NotePage, type Notes } from '@pilfer/shared/schemas';
+import { selectAllowance } from '@/features/plans/selectors';
 import { commit, type Write } from '@/store/records';
 import type { AppState, Thunk } from '@/store/types';
-import { selectCourseMaterials, selectMaterial } from './selectors';
+import { selectCourseMaterials, selectMaterial, selectSlotsUsed } from './selectors';
 import { selectStatus } from './status';
 import { draftsFor } from './writing';
 
@@ -22,12 +23,15 @@ export function materialRow(
   };
 }
 
-/** Throws if the course holds the same content already. */
-export function refuseTwin(state: AppState, { courseId, fingerprint }: NewMaterial) {
+/** Throws if the course holds the same content already, or the plan has no room. */
+export function checkAdmission(state: AppState, { courseId, fingerprint }: NewMaterial) {
   const twin = selectCourseMaterials(state, courseId).find(
     (held) => held.fingerprint === fingerprint && selectStatus(state, held.id).stage !== 'failed',
   );
   if (twin) throw new Error(`You have already added this, as “${twin.title}”.`);
+  const { materials } = selectAllowance(state);
+  if (selectSlotsUsed(state) >= materials)
+    throw new Error(`The free plan holds ${materials} materials. Delete one or subscribe, then add this.`);
 }
 
 function textRows(part: Pick<Notes, 'id' | 'courseId' | 'pages'>, drafts: Draft[], stamp: () => string): Write[] {
@@ -42,7 +46,7 @@ function textRows(part: Pick<Notes, 'id' | 'courseId' | 'pages'>, drafts: Draft[
 export const addPasted =
   (material: NewMaterial, text: string): Thunk<Promise<number>> =>
   async (dispatch, getState, { newId }) => {
-    refuseTwin(getState(), material);
+    checkAdmission(getState(), material);
     const id = newId();
     const pages = [{ number: 1, text }];
     const drafts = await draftsFor(pages);

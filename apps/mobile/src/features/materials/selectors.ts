@@ -1,8 +1,5 @@
 import { compareText } from '@pilfer/shared/basics';
-import type { Question } from '@pilfer/shared/schemas';
 import { createSelector } from '@reduxjs/toolkit';
-import { selectAllowance } from '@/features/plans/selectors';
-import { selectQuestions } from '@/features/study/selectors';
 import type { AppState } from '@/store/types';
 import { selectStatus } from './status';
 
@@ -20,12 +17,3 @@ export const selectCourseMaterials = createSelector(
 /** How many materials count towards the free limit. A failed one does not. */
 export const selectSlotsUsed = (state: AppState) =>
   Object.keys(state.records.tables.material).filter((id) => selectStatus(state, id).stage !== 'failed').length;
-
-export const selectPlayable = createSelector(
-  [selectQuestions, selectAllowance, (state: AppState) => state.records.tables.picture],
-  (questions, { questionTypes }, pictures) => {
-    const hasImage = (question: Question) =>
-      question.type !== 'label' || pictures[question.sourceMaterialId]?.keys.includes(question.image.key);
-    return questions.filter((question) => questionTypes.includes(question.type) && hasImage(question));
-  },
-);

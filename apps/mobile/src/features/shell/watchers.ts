@@ -1,6 +1,7 @@
 import { watchLocks } from '@/features/lock/watch';
 import { watchEntitlement } from '@/features/plans/watch';
 import { watchSync } from '@/features/sync/watch';
+import { watchIntake } from '@/features/materials/watch';
 import type { AppStore } from '@/store/types';
 import { watchClock, watchNetwork } from './surroundings';
 
@@ -8,6 +9,7 @@ import { watchClock, watchNetwork } from './surroundings';
 export const WATCHERS: ((store: AppStore) => () => void)[] = [
   watchClock,
   watchNetwork,
+  watchIntake,
   watchLocks,
   watchEntitlement,
   watchSync,

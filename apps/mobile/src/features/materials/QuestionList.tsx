@@ -1,0 +1,36 @@
+import { groupBy } from '@pilfer/shared/basics';
+import type { Question } from '@pilfer/shared/schemas';
+import { useState } from 'react';
+import { QuietButton } from '@/components/Buttons';
+import { Card } from '@/components/Card';
+import { Column } from '@/components/Layout';
+import { Body, Eyebrow, Small } from '@/components/Type';
+import { selectAllowance } from '@/features/plans/selectors';
+import { useAppSelector } from '@/store/hooks';
+
+const FIRST_CONCEPTS = 5;
+
+/** The questions by concept, without their answers. */
+export function QuestionList({ questions }: { questions: Question[] }) {
+  const { questionTypes } = useAppSelector(selectAllowance);
+  const [all, setAll] = useState(false);
+  const concepts = [...groupBy(questions, ({ conceptId }) => conceptId)];
+  return (
+    <Card>
+      <Eyebrow role="heading">Questions</Eyebrow>
+      {(all ? concepts : concepts.slice(0, FIRST_CONCEPTS)).map(([conceptId, asked]) => (
+        <Column key={conceptId} gap="xs">
+          <Body bold>{asked[0]?.concept}</Body>
+          {asked.map(({ id, type, payload }) => (
+            <Small key={id} soft>
+              {questionTypes.includes(type) ? payload.prompt : `${payload.prompt} (for subscribers)`}
+            </Small>
+          ))}
+        </Column>
+      ))}
+      {!all && concepts.length > FIRST_CONCEPTS && (
+        <QuietButton label="Show all questions" onPress={() => setAll(true)} />
+      )}
+    </Card>
+  );
+}
