@@ -8,7 +8,8 @@ import type { Statement } from './prose/statements';
  * The least merit that is worth asking: less will do until there are enough for one session,
  * and more is needed of a quick quiz when most questions are that already.
  */
-const MERIT = { toFillASession: 3.2, beyond: 5.3, inAGlut: 6.3 };
+const MERIT = { toFillASession: 3.2, beyond: 5.3, inAGlut: 6.4 };
+const MCQ_SHARE = 0.62;
 const PARTS = 10;
 const MOST_CONSIDERED = 1000;
 
@@ -69,14 +70,14 @@ class Coverage {
       const addsFact = draft.type === 'order' || facts.some((fact) => !this.facts.of(fact));
       return addsFact ? Math.min(merit, 4.2) - this.types.of(draft.type) * 0.3 : -Infinity;
     }
-    const isGlut = draft.type === 'mcq' && this.types.of('mcq') > Math.max(SESSION_LENGTH, this.count * 0.66);
+    const isGlut = draft.type === 'mcq' && this.types.of('mcq') > Math.max(SESSION_LENGTH, this.count * MCQ_SHARE);
     if (merit < (isGlut ? MERIT.inAGlut : MERIT.beyond)) return -Infinity;
     const isRepeat = facts.length === 1 && !isFresh;
     const isMoreOfTheSame =
-      draft.type === 'mcq' && (merit < MERIT.beyond + 1 || this.types.of('mcq') > this.count * 0.66);
+      draft.type === 'mcq' && (merit < MERIT.beyond + 1 || this.types.of('mcq') > this.count * MCQ_SHARE);
     if (isRepeat && (isMoreOfTheSame || facts.some((fact) => this.facts.of(fact) > 1))) return -Infinity;
     const variety =
-      draft.type !== 'mcq' && this.types.of('mcq') > this.count * 0.66 ? 2.5 - this.types.of(draft.type) * 0.2 : 0;
+      draft.type !== 'mcq' && this.types.of('mcq') > this.count * MCQ_SHARE ? 2.5 - this.types.of(draft.type) * 0.2 : 0;
     return merit - crowding + variety - (isRepeat ? (draft.type === 'mcq' ? 3 : 0.8) : 0);
   }
 }

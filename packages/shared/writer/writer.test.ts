@@ -3,6 +3,7 @@ import { questionIdOf } from '../bank';
 import { seededRandom } from '../basics';
 import { createGate, keyTextsOf } from '../gate';
 import { sentencesOf, writeQuestions } from '.';
+import { titleOf } from './layout/titles';
 import * as samples from './testing/samples';
 
 const pagesOf = (...texts: string[]) => texts.map((text, at) => ({ number: at + 1, text }));
@@ -30,6 +31,29 @@ describe('the built-in writer', { timeout: 60_000 }, () => {
     expect(await keyFor(samples.PROSE, /small pores called/)).toEqual(['Stomata']);
     expect(await keyFor(samples.SLIDES, /FIFO queue/)).toEqual(['First Come First Served']);
     expect(await keyFor(samples.TABLES, /gland goes with “Cortisol”/)).toEqual(['Adrenal cortex']);
+  });
+
+  it('keeps acronyms when it calms a shouted heading', () => {
+    expect(['GPIO PINS', 'UART FRAMES', 'THE STAMP ACT'].map(titleOf)).toEqual([
+      'GPIO Pins',
+      'UART Frames',
+      'The Stamp Act',
+    ]);
+  });
+
+  it('never offers a near-synonym as a wrong answer', async () => {
+    const questions = await questionsOf(
+      [
+        'Cytoplasm: jelly in which reactions happen',
+        'Cytosol: fluid around the organelles',
+        'Nucleus: holds the genetic material',
+        'Ribosome: builds proteins from amino acids',
+        'Lysosome: digests waste with enzymes',
+      ].join('\n'),
+    );
+    const options = questions.flatMap((draft) => (draft.type === 'mcq' ? [draft.payload.options.join()] : []));
+    expect(options.some((shown) => shown.includes('Cytosol'))).toBe(true);
+    expect(options.filter((shown) => shown.includes('Cytosol') && shown.includes('Cytoplasm'))).toEqual([]);
   });
 
   it('orders numbered steps and arrows, but not plain bullets', async () => {

@@ -59,7 +59,8 @@ function glossedIn({ text, tokens }: Statement): Definition[] {
   return nounPhrasesOf(tokens).flatMap((phrase) => {
     const meaning = GLOSS.exec(text.slice(tokens[phrase.to]?.end))?.[1];
     const isCandidate = phrase.to > phrase.from || tokens[phrase.to]?.isRare;
-    const opensWithPhrase = tokens[0]?.role === 'link';
+    const opensWithPhrase =
+      tokens[0]?.role === 'link' || /^\w+ing (?:an?|the) [^,]*$/.test(text.slice(0, tokens[phrase.to]?.end));
     return meaning && isCandidate && !opensWithPhrase
       ? [{ name: textOf(text, tokens, phrase), aliases: [], meaning }]
       : [];

@@ -12,6 +12,7 @@ export type Entry = { name: string; aliases: string[]; meaning: string; group: s
 const SEPARATOR = /^(.{1,70}?)(?:: +|：| +(?:[-–—=]|--|->|→|=>) +| [–—]|(?<=\p{L})[-–] (?!and|or|und|oder))(.{2,})$/u;
 const SYMBOL_SENTENCE =
   /^(\p{L}?[α-ωΓ-Ω₀-ₜ]) (?:is|denotes|stands for) the ([\p{L} ]{5,40}?)(?: which | that | \(|\.$)/u;
+const COURSE_PART = /^(?:lecture|lec|week|wk|chapter|ch|unit|part|lesson|module|topic|session)\.? ?\d+\W*$/i;
 const YEAR_LIKE = /\b(?:1\d|20)\d\d\b|^[\d\W]+$/;
 
 const blockIds = new WeakMap<Block, number>();
@@ -62,6 +63,7 @@ function entryOf(left: string, meaning: string, group: string, isUnderHeading = 
   const { name, aliases } = splitAliases(left.trim());
   return isName(name, !isUnderHeading) &&
     /[\p{L}\d]/u.test(meaning) &&
+    !COURSE_PART.test(meaning) &&
     !/\?$|^(?:\p{Lu}\p{Ll}+ ){2,}\p{Lu}\p{Ll}+ .{60}/u.test(meaning)
     ? { name, aliases, meaning: meaning.trim(), group, isUnderHeading }
     : null;

@@ -3,9 +3,9 @@ import type { Description, Knowledge } from './survey';
 import type { Mention, Term } from './terms';
 
 const RENAMES =
-  /^(?:(?:,| is| are)? (?:also |often |commonly |sometimes )*(?:called|known as|referred to as|termed)|, or(?: simply)?)(?: the| an?)? $/;
+  /^(?:(?:,| is| are)? (?:also |now |often |commonly |sometimes )*(?:called|known as|referred to as|termed)|, or(?: simply)?)(?: the| an?)? $/;
 const PART_OF =
-  /^,? (?:(?:arises?|branch(?:es)?) from|such as|includ\w+|(?:is|are) (?:an? )?(?:kind|type|form|part|branch)\w* of)(?: the| an?)? $/;
+  /^,? (?:(?:consists? of|(?:is|are) (?:made(?: up)?|composed) of|arises?|branch(?:es)?) from|such as|includ\w+|(?:is|are) (?:an? )?(?:kind|type|form|part|branch)\w* of)(?: the| an?)? $/;
 const ANOTHER_NAME = /^,? or(?: the| an?)? $/;
 
 function link(one: Term, other: Term | undefined): void {

@@ -1,3 +1,4 @@
+import { areOverlapping } from '../lexicon/overlaps';
 import { STRESS, type Term } from './terms';
 
 const ABSTRACT = /(?:tion|sion|sis|ism|ment|ity|ance|ence|ing|ure|age|ship|ness|phase|cy)s?$/;
@@ -52,6 +53,8 @@ function traitsOf(term: Term): Traits {
   return traits;
 }
 
+export const isAdjective = (term: Term): boolean => traitsOf(term).isAdjective;
+
 export function sharedWith(one: ReadonlySet<string>, other: ReadonlySet<string>): string[] {
   const shared = [];
   for (const item of one) if (other.has(item)) shared.push(item);
@@ -89,6 +92,7 @@ export function likenessOf(term: Term, other: Term): number {
   const a = traitsOf(term);
   const b = traitsOf(other);
   if (term.kin.has(other.key) || a.padded.includes(b.padded) || b.padded.includes(a.padded)) return -Infinity;
+  if (areOverlapping(term.key, other.key)) return -Infinity;
   if (term.stress + other.stress < 2 * STRESS.defined && sharedWith(term.kin, other.kin).length) return -Infinity;
   const [short, long] = a.length < b.length ? [a, b] : [b, a];
   if (a.head === b.head && short.words.every((word) => long.words.includes(word))) return -Infinity;

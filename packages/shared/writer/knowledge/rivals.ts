@@ -1,15 +1,15 @@
 import { tellingRoots } from '../../gate/wording';
 import { fold, rootsOf, shareIn } from '../../gate/words';
 import { familiesOf, kindsOf } from '../lexicon/families';
+import { areOverlapping } from '../lexicon/overlaps';
 import type { Statement } from '../prose/statements';
-import { likenessOf, sharedWith } from './likeness';
+import { holds, isFiller, wholesOver } from './fitness';
+import { isAdjective, likenessOf, sharedWith } from './likeness';
 import type { Knowledge } from './survey';
 import { looksPlural, newTerm, STRESS, type Term } from './terms';
 
 /** A possible wrong answer, with how like the right one it is. */
 export type Rival = { term: Term; likeness: number };
-
-const holds = (whole: string, part: string) => ` ${whole} `.includes(` ${part} `);
 
 /** Members of the term's family, where the notes bear out that the term is meant in that sense. */
 function relativesOf(term: Term, { terms, isEnglish }: Knowledge): Rival[] {
@@ -30,7 +30,7 @@ function relativesOf(term: Term, { terms, isEnglish }: Knowledge): Rival[] {
   const isLoose = family !== undefined && presentIn(family) < 2 && /^\w+(?:ation|ity)$/.test(term.text);
   const texts = [...(isMeant ? family : []), ...kinds];
   return texts
-    .filter((text) => fold(text) !== term.key && !term.kin.has(fold(text)))
+    .filter((text) => fold(text) !== term.key && !term.kin.has(fold(text)) && !areOverlapping(term.key, fold(text)))
     .map((text) => {
       const known = terms.get(fold(text));
       return { term: known ?? newTerm(text, term.kind), likeness: known ? 5 : isLoose ? 2 : 3.4 };
@@ -42,7 +42,8 @@ const ranked = new WeakMap<Term, Rival[]>();
 function rankedRivalsOf(term: Term, knowledge: Knowledge): Rival[] {
   let rivals = ranked.get(term);
   if (!rivals) {
-    const inNotes = knowledge.leading.map((other) => ({
+    const serious = knowledge.leading.filter((other) => !knowledge.isEnglish || !isFiller(other, term));
+    const inNotes = serious.map((other) => ({
       term: other,
       likeness: likenessOf(term, other) - (knowledge.isEnglish || term.isPlural === other.isPlural ? 0 : 0.8),
     }));
@@ -102,7 +103,10 @@ export function rivalsFor(
     ? all.map((rival) => ({ ...rival, likeness: echoing(rival) })).sort((a, b) => b.likeness - a.likeness)
     : all;
   const quoted = fold(statement.quote);
+  const wholes = wholesOver(statement, term);
   for (const rival of pool) {
+    const isMisfit = mustAgree && looksPlural(key) && isAdjective(rival.term);
+    if (isMisfit || wholes.has(rival.term.key)) continue;
     const text = mustAgree && knowledge.isEnglish ? inNumber(rival.term, looksPlural(key)) : rival.term.text;
     if (!text || holds(said, rival.term.key) || holds(quoted, rival.term.key)) continue;
     if ([...rival.term.kin].some((kin) => holds(said, kin) && !term.kin.has(kin) && !rival.term.stress)) continue;

@@ -9,6 +9,7 @@ import { statementsOf, type Statement } from '../prose/statements';
 import { isFinite, type Tagger } from '../prose/tagger';
 import { definitionsIn } from './definitions';
 import { entryIn, groupUnder, isName, splitAliases } from './entries';
+import { markClasses } from './fitness';
 import { linkKin } from './kin';
 import { profile } from './profile';
 import { Glossary, looksPlural, STRESS, type Mention, type Term } from './terms';
@@ -42,6 +43,8 @@ export type Knowledge = {
 const MOST_LEADING = 250;
 const A_SLICE = 12;
 
+/** The rest of a name that the tagger misses: "septum primum", "volume rescaling". */
+const RUNS_ON = /^ (?:\w{3,}um\b|\w{3,}ing[,.])/;
 const FOREIGN_ARTICLE = /^(?:der|die|das|l[ae]|les|el|l[oa]s|il|gli|os?|het|de) (?=\S{3})/i;
 
 function noteMarkedTerms(block: Block, glossary: Glossary, isEnglish: boolean): void {
@@ -97,7 +100,7 @@ function mentionsOf(statement: Statement, glossary: Glossary, isEnglish: boolean
   const mentions = glossary.find(statement).map((found) => {
     const [before, last, after] = [tokens[found.from - 1], tokens[found.to], tokens[found.to + 1]];
     const runsOn =
-      (after?.isJoined && after.role === 'noun') ||
+      (after?.isJoined && (after.role === 'noun' || RUNS_ON.test(text.slice(found.end)))) ||
       (tokens[found.from]?.isJoined && before?.role === 'noun' && !/['’]s$/.test(before.text));
     const isNoun =
       last?.role === 'noun' || found.to > found.from || (found.term.stress >= STRESS.bold && !isFinite(last));
@@ -179,5 +182,6 @@ export function* survey({ blocks, sentences }: Layout, language: Language, tag: 
     .filter(isUsable)
     .sort((a, b) => b.weight - a.weight)
     .slice(0, MOST_LEADING);
+  markClasses(knowledge.leading, knowledge.terms);
   return knowledge;
 }

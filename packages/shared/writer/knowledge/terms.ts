@@ -14,6 +14,8 @@ export type Term = {
   isRare: boolean;
   /** Used without an article or plural, as processes and substances are. */
   isBare: boolean;
+  /** The bare name of a class whose members the notes also name. */
+  isClass: boolean;
   /** How strongly the author marked it: by defining it, by a heading, in bold. */
   stress: number;
   /** How much it is worth asking about. */
@@ -50,6 +52,7 @@ export function newTerm(text: string, kind: Kind = 'term'): Term {
     isPlural: looksPlural(text),
     isRare: false,
     isBare: false,
+    isClass: false,
     stress: 0,
     weight: 0,
   };

@@ -5,7 +5,11 @@ import type { Block } from './blocks';
 const NUMBERING =
   /^(?:(?:[a-z]{2,6} ?(?:\d{3}\w?)?[ :–-]+)?(?:chapter|ch\.?|lecture|lec|week|unit|topic|section|part|module|lesson|slide|kapitel|chapitre|tema) ?\d+[\d.]*\s*[-–—:.]?\s*|\d{1,2}(?:\.\d+)*[.)]?\s+|[IVX]{1,4}\.\s+)/i;
 const SAYS_NOTHING =
-  /^(?:introduction|intro|overview|summary|conclusions?|notes?|background|key (?:terms|points|concepts|ideas)|definitions?|glossary|vocab(?:ulary)?|terminology|examples?|recap|review|abstract|misc|other|basics|steps|procedure|methods?|results|discussion|solutions?)$/i;
+  /^(?:introduction|intro|overview|summary|conclusions?|notes?|background|motivation|key (?:terms|points|concepts|ideas)|definitions?|glossary|vocab(?:ulary)?|terminology|examples?|recap|review|abstract|misc|other|basics|steps|procedure|methods?|results|discussion|solutions?)$/i;
+
+/** No vowel, an opening that no word has, or one of the few that read as words. */
+const ACRONYM =
+  /\d|^[^AEIOUY]+$|^(?!S[CKMNPQTWZ]|[BCDFGKPSTVW][LR]|[CGKPRSTW]H|[DTZ]W|[GKP]N|P[FST]|MC)[B-DF-HJ-NP-TV-XZ]{2}[A-Z]{2,3}$|^(?:US?ART|ASCII|BIOS|NATO|NASA|OPEC|OECD|UNESCO|AIDS|ANOVA|ELISA|NADP?H|IPCC|IFRS|GAAP)$/;
 
 /** "THE STAMP ACT" becomes "The Stamp Act"; a lone word may be an acronym, and stays. */
 function calmed(title: string): string {
@@ -13,8 +17,7 @@ function calmed(title: string): string {
   return title.replace(/[\p{L}\d’']+/gu, (word, at: number) => {
     const low = word.toLowerCase();
     if (isFunctionWord(low)) return at ? low : word.charAt(0) + low.slice(1);
-    const isAcronym =
-      word.length <= 3 ? !/^(?:ACT|WAR|LAW|NEW|AGE|ERA|TAX|USE|KEY)$/.test(word) : /\d|^[^AEIOUY]+$/.test(word);
+    const isAcronym = word.length <= 3 ? !/^(?:ACT|WAR|LAW|NEW|AGE|ERA|TAX|USE|KEY)$/.test(word) : ACRONYM.test(word);
     return isAcronym ? word : word.charAt(0) + low.slice(1);
   });
 }

@@ -36,7 +36,7 @@ export const PLAIN_ADJECTIVES = setOf(`able actual additional appropriate availa
 export const VERBS = setOf(`absorb activate affect bind catalyse catalyze cause connect consist contain control convert
   define denote depend describe destroy detect determine digest emit enable encode excrete generate handle hold induce
   inhibit involve lack need maintain mediate occur oppose prevent produce protect provide reduce refer regulate represent
-  require secrete stimulate suffer synthesise synthesize transmit`);
+  require secrete stimulate suffer synthesise synthesize transmit keep dissolve shorten lengthen send translate monitor`);
 
 /** Words whose opposite makes a statement false. The first of each pair means more. */
 export const TRENDS = [

@@ -11,7 +11,7 @@ export type Gap = { statement: Statement; start: number; end: number; key: strin
 
 const LONGEST_STEM = 200;
 /** What only may be so stays true of other things too. */
-const HEDGED = /\b(?:may|might|sometimes|often|one way)\b/;
+const HEDGED = /\b(?:may|might|sometimes|often|usually|typically|normally|generally|should|one way)\b/;
 /** It would rule out the options of another gender. */
 const GENDERED_ARTICLE = /^(?:Der|Die|Das|Eine?|L[ae]|Les|Une?|El|Los|Las|Una|Il|Lo|Gli|Os?|Het|De) $|^L['’]$/;
 
@@ -83,10 +83,12 @@ export function fixOf(
   )
     return null;
   const needsArticle = /\ban? $/i.test(text.slice(0, start));
-  const planted = wrong.find(
-    (option) =>
-      !needsArticle || (articleFor(option) === articleFor(key) && !/(?:nce|ity|ing|ism|sis|ss)$/.test(option)),
-  );
+  const planted = wrong
+    .slice(0, 2)
+    .find(
+      (option) =>
+        !needsArticle || (articleFor(option) === articleFor(key) && !/(?:nce|ity|ing|ism|sis|ss)$/.test(option)),
+    );
   if (!planted) return null;
   const opening = start === 4 && text.startsWith('The ') ? 'The ' : '';
   if (/\bthe $/i.test(text.slice(0, start)) && /(?:sis|ism)$/.test(planted)) return null;

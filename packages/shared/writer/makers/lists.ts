@@ -13,13 +13,17 @@ type List = { title: string; holder: Block; points: Point[]; isOfMembers: boolea
 
 const LEANS_ON_NEIGHBOUR = /^(?:not|near|if so|or|but|will|sometimes|shouldn['’]t)\b|\byou/i;
 
+/** A verdict could be given on any heading. */
+const PRAISE = /^(?:an? )?(?:very |really |quite )?(?:good|great|useful|important|helpful|interesting)\b/i;
+
 function pointIn(item: Block, { statementsIn, isEnglish }: Knowledge): Point[] {
   const [statement] = statementsIn.get(item) ?? [];
   const text = statement && statement.flaw < 2.5 && shortened(statement.sentence.text, 80);
   if (!text || !/^[\p{L}\d]/u.test(text) || (isEnglish && LEANS_ON_NEIGHBOUR.test(text))) return [];
   const opensWithVerb = statement.tokens.length > 1 && statement.tokens[0]?.role === 'verb' && !text.includes(' and ');
   const isMember = text.split(' ').length <= 4 && /^\D/.test(text) && !opensWithVerb && !/[.!]$/.test(item.text);
-  const isUsable = isMember || (rootsOf(text).length >= 2 && !item.children.length);
+  const isUsable =
+    isMember || (rootsOf(text).length >= 2 && !item.children.length && !(isEnglish && PRAISE.test(text)));
   return isUsable ? [{ text: capitalised(text), statement, isMember }] : [];
 }
 

@@ -27,6 +27,10 @@ function otherYears(year: number, random: Random): string[] {
 
 function otherAmounts([, low = '', high, unit = '']: RegExpMatchArray, random: Random): string[] {
   const value = Number(low.replace(/,/g, ''));
+  if (/bit|byte/.test(unit) && !high && value >= 8 && Number.isInteger(Math.log2(value))) {
+    const scaled = (factors: number[]) => factors.map((factor) => `${value * factor}${unit}`);
+    return around(scaled([1 / 2, 1 / 4, 1 / 8]), scaled([2, 4, 8]), random);
+  }
   const decimals = low.split('.')[1]?.length ?? 0;
   const grain = decimals ? 10 ** -decimals : value % 10 ? 1 : 10 ** Math.max(0, Math.floor(Math.log10(value || 1)) - 1);
   const spread = /BC|AD|CE/.test(unit) ? Math.min(20, value / 6) : value * (unit.includes('°') ? 0.1 : 0.25);
@@ -106,6 +110,9 @@ export const numberQuestions: Maker = function* (knowledge) {
       const isFixable =
         knowledge.isEnglish &&
         merit >= 5.4 &&
+        !/\b(?:about|around|approximately|roughly|nearly|over|than|least|up to) $/.test(
+          statement.text.slice(0, start),
+        ) &&
         !statement.text.slice(0, start).includes('(') &&
         (statement.text.match(/\d+\S* \D/g)?.length ?? 0) > 1;
       if (isFixable)

@@ -8,6 +8,9 @@ import { candidate, conceptOf, mcq, unstopped, type Candidate, type Maker } from
 import { fixOf, stemOf } from './gaps';
 
 const MOST_A_STATEMENT = 3;
+/** Notes of this many statements can spare the questions whose wrong answers are less than tempting. */
+const AMPLE = 60;
+const TEMPTING = 2.6;
 const UNCOUNTED = /(?:back|ation|ing|ment|energy|memory|tissue|storage|ence)$/;
 
 /** "Who proposed…?" in place of "_____ proposed…", where the blank is the subject of a single clause. */
@@ -87,7 +90,8 @@ function* questionsOn(mention: Mention, knowledge: Knowledge): Generator<Candida
   const merit =
     Math.min(term.weight, 4) * 0.65 -
     (isEveryday || term.kind === 'place' ? 0.9 : 0) +
-    likeness +
+    likeness -
+    Math.max(0, TEMPTING - likeness) * (knowledge.statements.length > AMPLE ? 1.5 : 0) +
     pointedness -
     statement.flaw;
   const concept = term.weight >= STRESS.bold ? term.text : conceptOf(statement, knowledge, term.text);

@@ -33,11 +33,22 @@ const FLAWS: [RegExp, number][] = [
   ],
   // A title that has run into the sentence below it.
   [/^(?:\S+: )?(\p{Lu}\p{L}{4,})(?: \p{L}+)? \1/u, 4],
+  // Points into a table or back at an earlier sentence.
+  [/\b(?:first|final|last|top|bottom) (?:row|column|panel)\)|(?<!\bas )\bsuch (?!as\b|that\b|an? )\w+s\b/, 3],
+  [
+    /\b(?:books|textbooks|appendi(?:x|ces)|readers?|the literature|tutorials?) (?:on|of|should|may|can|for)\b|\bworks? well\b|^Overall,/,
+    3,
+  ],
+  // An author's opinion or advice, as papers are full of.
+  [
+    /\b(?:(?:seen|regarded|viewed) as an?|care (?:must|should)|desirable|recommended|in practice|of interest\.|for to)/,
+    1.5,
+  ],
   [/\bsuch an? |\bsoon afterwards\b|\bto \w+ them\.$/, 1.5],
   [/\byour?\b/i, 1.2],
   [/\byou\b.*\byou\b/i, 1.5],
   [
-    /\b(?:that|those|the same|such an?) (?:time|year|point|case|stage|way|area|act)\b|\b(?:next|following|previous) (?:day|year)|^The (?:issue|condition|process|result|problem|reason) /,
+    /\b(?:that|those|the same|such an?) (?:time|year|point|case|stage|way|area|act)\b|\b(?:next|following|previous) (?:day|year)|^The (?:issue|condition|process|result|problem|reason|percentage|proportion) (?!of )/,
     2,
   ],
   [/^(?:\S+ ){0,3}(?:it|they|them|he|she|his|her|their)\b|\b(?:all|do|does) that\b|\bit,? it\b/, 2.5],
@@ -53,7 +64,7 @@ const FLAWS: [RegExp, number][] = [
 /** The ways in which a speaker names a thing, and the plain way to write each. */
 const SPOKEN: [RegExp, string][] = [
   [
-    /,? \b(?:um+|uh+|you know|I mean|basically|actually|essentially|really)\b,?(?= )|, (?:okay|right)(?=[.?]?$)\??/g,
+    /,? \b(?:um+|uh+|you know|I mean|basically|actually(?! \w+ed\b)|essentially|really)\b,?(?= )|, (?:okay|right)(?=[.?]?$)\??/g,
     '',
   ],
   [/\bwhat(?:['’]s| is) (?:called|known as) |\b(?:what|something) we call |\b(?:this thing|something) called /g, ''],
