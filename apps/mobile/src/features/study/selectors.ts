@@ -62,10 +62,13 @@ export const selectStreak = createSelector(
 
 /** The questions that a session may ask: of the plan's types, not retired, and with any image on this phone. */
 export const selectPlayable = createSelector(
-  [selectQuestions, selectAllowance, selectProgress],
-  (questions, { questionTypes }, { retired }) =>
+  [selectQuestions, selectAllowance, selectProgress, (state: AppState) => tables(state).picture],
+  (questions, { questionTypes }, { retired }, pictures) =>
     questions.filter(
-      (question) => questionTypes.includes(question.type) && !retired.has(question.id) && question.type !== 'label',
+      (question) =>
+        questionTypes.includes(question.type) &&
+        !retired.has(question.id) &&
+        (question.type !== 'label' || pictures[question.sourceMaterialId]?.keys.includes(question.image.key)),
     ),
 );
 
