@@ -1,8 +1,9 @@
 import { mean } from '@pilfer/shared/basics';
-import { neediestOf, standingOf } from '@pilfer/shared/pace';
+import { neediestOf, standingOf, weakTopicsOf, type StudyRecord } from '@pilfer/shared/pace';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectCourse, selectCourses } from '@/features/courses/selectors';
-import { selectTopics } from '@/features/study/selectors';
+import { selectAllowance } from '@/features/plans/selectors';
+import { selectAnswerLog, selectProgress, selectTopics } from '@/features/study/selectors';
 import { selectToday } from '@/store/clock';
 import type { AppState } from '@/store/types';
 
@@ -29,3 +30,32 @@ export function selectNeediestCourseId(state: AppState): string | undefined {
     }),
   );
 }
+
+export const selectWeakTopics = createSelector([selectTopics, selectProgress], (topics, progress) =>
+  weakTopicsOf(topics, progress),
+);
+
+export const selectCountedAnswers = createSelector(
+  [selectAnswerLog, (_state: AppState, courseId: string) => courseId],
+  (log, courseId) => log.filter((answer) => answer.courseId === courseId && !answer.flagged),
+);
+
+const selectPacedConcepts = createSelector(
+  [selectConcepts, (state: AppState) => state.records.tables.material, selectAllowance, selectToday],
+  (concepts, materials, { questionTypes }, today) =>
+    concepts.map(({ id, questions }) => ({
+      id,
+      addedOn: materials[questions[0]?.sourceMaterialId ?? '']?.createdOn ?? today,
+      questions: questions.filter((question) => questionTypes.includes(question.type)),
+    })),
+);
+
+/** Undefined unless the course has concepts and a coming exam. */
+export const selectStudyRecord = createSelector(
+  [selectStanding, selectPacedConcepts, selectCountedAnswers, selectProgress],
+  (standing, concepts, answers, progress): StudyRecord | undefined => {
+    if (standing?.kind !== 'running') return undefined;
+    const { createdOn, examOn, today } = standing;
+    return { createdOn, examOn, today, concepts, answers, progress };
+  },
+);
