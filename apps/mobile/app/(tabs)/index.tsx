@@ -1,1 +1,1 @@
-export { CoursesScreen as default } from '@/features/courses/CoursesScreen';
+export { TodayScreen as default } from '@/features/today/TodayScreen';
