@@ -1,6 +1,6 @@
 import { problemSchema } from '@pilfer/shared/schemas';
 import * as z from 'zod';
-import { version } from '../../../package.json';
+import manifest from '../../../package.json' with { type: 'json' };
 import type { Endpoint } from '../../utils/endpoint';
 
 const schemaOf = (schema: z.ZodType) => z.toJSONSchema(schema, { io: 'input' });
@@ -50,7 +50,7 @@ export function describeApi(endpoints: Endpoint[]) {
   }
   return {
     openapi: '3.1.0',
-    info: { title: 'Pilfer', version },
+    info: { title: 'Pilfer', version: manifest.version },
     paths,
     components: {
       securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
