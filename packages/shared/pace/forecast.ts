@@ -13,8 +13,10 @@ const FURTHEST_DAYS = 366;
 const STEADY_CONCEPTS = 90;
 const MOST_REPLAYS = 6;
 /** How far a student's accuracy may drift, and how far luck alone moves a course of one concept. */
-const DRIFT = 0.03;
-const LUCK = 0.12;
+const DRIFT = 0.05;
+const LUCK = 0.2;
+/** Advice must hold for a student whose accuracy slips by this share of the doubt about it. */
+const ADVICE_CAUTION = 0.6;
 
 export type Obstacle = 'tooEarly' | 'tooFar' | 'examToday';
 
@@ -80,7 +82,10 @@ export function* adviceOf(record: StudyRecord): Sliced<Advice> {
   let found: Advice | undefined;
   for (let fewest = 1, most = MOST_SESSIONS_A_DAY; fewest <= most;) {
     const sessionsADay = Math.ceil((fewest + most) / 2);
-    const curve = yield* steadyCurve(record, habits, { sessionsADay, accuracyShift: -accuracyDoubt(habits) / 2 });
+    const curve = yield* steadyCurve(record, habits, {
+      sessionsADay,
+      accuracyShift: -accuracyDoubt(habits) * ADVICE_CAUTION,
+    });
     const greenOn = greenFrom(record, curve);
     if (greenOn === null) fewest = sessionsADay + 1;
     else [found, most] = [{ reachable: true, sessionsADay, greenOn }, sessionsADay - 1];

@@ -4,10 +4,10 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import { useState } from 'react';
 import { QuietButton, RaisedButton } from '@/components/Buttons';
 import { Card } from '@/components/Card';
-import { CatSays } from '@/components/CatSays';
 import { Pill } from '@/components/Pill';
 import { Screen } from '@/components/Screen';
 import { Subhead } from '@/components/Type';
+import { MissingCourse } from '@/features/courses/MissingCourse';
 import { selectCourse } from '@/features/courses/selectors';
 import { useAppSelector } from '@/store/hooks';
 import { AdviceLine } from './AdviceLine';
@@ -30,13 +30,7 @@ export function PaceScreen() {
   const topics = useAppSelector((state) => selectWeakTopics(state, id));
   const [moving, setMoving] = useState(false);
 
-  if (!course || !standing) {
-    return (
-      <Screen back="Back">
-        <CatSays mood="smug" headline="This course is gone" message="It may have been deleted on another phone." />
-      </Screen>
-    );
-  }
+  if (!course || !standing) return <MissingCourse />;
   if (standing.kind !== 'running' || !record) {
     return (
       <Screen back={course.name} title="Pace">
