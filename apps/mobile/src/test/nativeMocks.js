@@ -21,3 +21,4 @@ jest.mock('expo-network', () => ({
   addNetworkStateListener: () => ({ remove() {} }),
 }));
 jest.mock('@/lib/shield/device', () => require('@/lib/shield/device.web'));
+jest.mock('expo-text-extractor', () => ({ extractTextFromImage: async () => [] }));

@@ -4,25 +4,23 @@ import { QuietButton } from '@/components/Buttons';
 import { Small } from '@/components/Type';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { RADIUS } from '@/theme';
-import { pictureUri } from './pictures';
+import { pictureUri, selectPageKey } from './pictures';
 
 const WIDTHS = { fitted: 320, zoomed: 800 };
 
 /** A doubtful page as it was photographed, in a window short enough to leave its text in view. */
 export function PageImage({ materialId, page }: { materialId: string; page: number }) {
   const dispatch = useAppDispatch();
-  const image = useAppSelector(
-    ({ records }) => records.tables.processing[materialId]?.pageImages.find((held) => held.page === page)?.image,
-  );
-  const key = useAppSelector(({ records }) =>
-    records.tables.picture[materialId]?.keys.find((held) => held === image?.key),
-  );
+  const key = useAppSelector((state) => selectPageKey(state, materialId, page));
   const [uri, setUri] = useState<string | null>(null);
+  const [shape, setShape] = useState(Math.SQRT2);
   const [zoomed, setZoomed] = useState(false);
   useEffect(() => {
     if (key) void dispatch(pictureUri(materialId, key)).then(setUri);
   }, [dispatch, materialId, key]);
-  if (!image) return null;
+  useEffect(() => {
+    if (uri) Image.getSize(uri, (width, height) => setShape(height / width));
+  }, [uri]);
   if (!uri) return <Small soft>The photo of this page shows once it has been downloaded.</Small>;
 
   const width = zoomed ? WIDTHS.zoomed : WIDTHS.fitted;
@@ -30,11 +28,7 @@ export function PageImage({ materialId, page }: { materialId: string; page: numb
     <>
       <ScrollView nestedScrollEnabled style={styles.window}>
         <ScrollView horizontal contentContainerStyle={styles.centred}>
-          <Image
-            aria-label={`Photo of page ${page}`}
-            source={{ uri }}
-            style={{ width, height: (width * image.height) / image.width }}
-          />
+          <Image aria-label={`Photo of page ${page}`} source={{ uri }} style={{ width, height: width * shape }} />
         </ScrollView>
       </ScrollView>
       <QuietButton label={zoomed ? 'Zoom out' : 'Zoom in'} onPress={() => setZoomed(!zoomed)} />

@@ -4,14 +4,17 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { CallFailure } from '@/lib/api/failure';
 import { commit } from '@/store/records';
 import { openPhone } from '@/test/memoryPhone';
-import { addPasted, deleteMaterial } from './actions';
+import { addPasted, deleteMaterial, saveText } from './actions';
 import { pagesCovered } from './coverage';
 import { checkPhotos, checkSize } from './fileChecks';
+import { readBestPages } from './ownReading';
 import { selectSlotsUsed } from './selectors';
 import { selectStatus } from './status';
 import { drainUploads, queueFiles, retryMaterial } from './uploads';
 import { watchIntake } from './watch';
 import { writeMissingBanks } from './writing';
+
+vi.mock('@/lib/recogniser', () => ({ recogniseLines: async () => NOTES.split('\n') }));
 
 const courseId = randomUUID();
 const NOTES = `Organelles
@@ -112,6 +115,22 @@ test('notes that a crash left without questions get them at launch', async () =>
   await restarted.dispatch(writeMissingBanks());
   expect(count).toBeGreaterThan(0);
   expect(restarted.tables().bank[id].questions).toEqual(phone.tables().bank[id].questions);
+}, 30_000);
+
+test('an iPhone reads a scan itself, and writes questions once the text is confirmed', async () => {
+  const phone = await openPhone();
+  const photos = [{ uri: 'cache:1', type: 'image/jpeg' }];
+  const id = await phone.dispatch(queueFiles({ courseId, kind: 'scan', title: 'Scan', fingerprint: 'a' }, photos));
+  await vi.waitFor(() => expect(selectStatus(phone.getState(), id).stage).toBe('review'));
+  expect(phone.tables().bank).toEqual({});
+  expect(Object.values(phone.getState().records.outbox)).toEqual([{ table: 'material', id }]);
+
+  const doubted = { id, courseId, by: 'reader', pages: [{ number: 1, text: 'Orga~', needsReview: true }] };
+  await phone.dispatch(commit(({ stamp }) => [{ table: 'notes', row: { ...doubted, stamp: stamp() } }], 'server'));
+  const pages = await phone.dispatch(readBestPages(phone.tables().notes[id]));
+  expect(pages[0].text).toBe(NOTES);
+  await phone.dispatch(saveText(phone.tables().material[id], pages));
+  expect(selectStatus(phone.getState(), id).stage).toBe('ready');
 }, 30_000);
 
 test('limits are inclusive, and say by how much they are passed', () => {

@@ -47,3 +47,11 @@ export const pictureUri =
   (id: string, key: string): Thunk<Promise<string | null>> =>
   (_dispatch, _getState, { files }) =>
     files.uriOf(id, key);
+
+/** The file on this phone that shows a page: the photo that awaits upload, or else the server's image of it. */
+export function selectPageKey({ records: { tables } }: AppState, id: string, page: number): string | undefined {
+  const queued = tables.upload[id]?.files[page - 1];
+  if (queued) return queued.key;
+  const image = tables.processing[id]?.pageImages.find((held) => held.page === page)?.image;
+  return tables.picture[id]?.keys.find((key) => key === image?.key);
+}

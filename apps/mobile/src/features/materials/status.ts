@@ -3,6 +3,7 @@ import { countOf } from '@pilfer/shared/basics';
 import type { Processing } from '@pilfer/shared/schemas';
 import { selectMayUpload, selectSignedIn } from '@/features/account/selectors';
 import type { AppState } from '@/store/types';
+import { isOwnReading } from './ownReading';
 
 export const NO_CONNECTION = 'Waiting for connection';
 
@@ -28,20 +29,22 @@ function readingStatus(state: AppState, { pagesRead, pageCount }: Processing): S
   return { stage: 'working', detail, share: pagesRead / pageCount };
 }
 
+/** What is happening to a material's files, or null once they have been read. */
+function filesStatus(state: AppState, id: string): Status | null {
+  const upload = state.records.tables.upload[id];
+  const processing = state.records.tables.processing[id];
+  if (upload) return upload.refusal === null ? queuedStatus(state, id) : { stage: 'failed', detail: upload.refusal };
+  if (processing?.status === 'extracting') return readingStatus(state, processing);
+  return processing?.error ? { stage: 'failed', detail: processing.error.message } : null;
+}
+
 /** Where a material has got to on its way to questions. The student's own text outranks the fate of its files. */
 export function selectStatus(state: AppState, id: string): Status {
-  const { tables } = state.records;
-  const [upload, processing, notes, bank] = [
-    tables.upload[id],
-    tables.processing[id],
-    tables.notes[id],
-    tables.bank[id],
-  ];
-  if (notes?.by !== 'student') {
-    if (upload) return upload.refusal === null ? queuedStatus(state, id) : { stage: 'failed', detail: upload.refusal };
-    if (processing?.status === 'extracting') return readingStatus(state, processing);
-    if (processing?.error) return { stage: 'failed', detail: processing.error.message };
-  }
+  const notes = state.records.tables.notes[id];
+  const bank = state.records.tables.bank[id];
+  const files = notes?.by === 'student' ? null : filesStatus(state, id);
+  if (isOwnReading(notes) && files?.stage !== 'working') return { stage: 'review', detail: 'Read on this phone' };
+  if (files) return files;
   if (!notes) return { stage: 'working', detail: 'Waiting for the phone that added it' };
   if (notes.needsReview) return { stage: 'review', detail: 'Some of this was hard to read' };
   if (!isWrittenFrom(bank, notes)) return { stage: 'working', detail: 'Writing questions' };

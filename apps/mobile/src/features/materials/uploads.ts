@@ -7,6 +7,7 @@ import { commit, discard, type Row } from '@/store/records';
 import { SaveFailure } from '@/store/records/commit';
 import type { AppState, Services, Thunk } from '@/store/types';
 import { checkAdmission, materialRow, type NewMaterial } from './actions';
+import { readOnPhone } from './ownReading';
 import { selectMaterial } from './selectors';
 import { uploadMoved } from './slice';
 
@@ -30,6 +31,14 @@ async function keepAll(id: string, sources: Source[], { files, newId }: Services
   return kept;
 }
 
+/** A failure here costs nothing, as the server reads the same pages. */
+const tryOwnReading =
+  (id: string): Thunk =>
+  (dispatch, getState) => {
+    const upload = getState().records.tables.upload[id];
+    if (upload) dispatch(readOnPhone(upload)).catch(() => undefined);
+  };
+
 /** Adds a material whose files wait on the phone until they can be uploaded. Resolves with its id. */
 export const queueFiles =
   (material: NewMaterial, sources: Source[]): Thunk<Promise<string>> =>
@@ -43,6 +52,7 @@ export const queueFiles =
         materialRow(id, material, now, stamp()),
       ]),
     );
+    dispatch(tryOwnReading(id));
     return id;
   };
 
@@ -61,6 +71,7 @@ export const replaceFiles =
         ];
       }),
     );
+    dispatch(tryOwnReading(id));
   };
 
 /** Commits the server's account of a material, and asks for the sync that follows its work. */

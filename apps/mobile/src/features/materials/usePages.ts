@@ -2,7 +2,7 @@ import type { NotePage } from '@pilfer/shared/schemas';
 import { useEffect, useState } from 'react';
 import { messageOf } from '@/components/useTask';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { readPages } from '@/store/records';
+import { readBestPages } from './ownReading';
 
 /** A material's text, read from its file. Neither field is set while it loads, or where there is no text yet. */
 export function usePages(id: string): { pages?: NotePage[]; problem?: string } {
@@ -12,7 +12,7 @@ export function usePages(id: string): { pages?: NotePage[]; problem?: string } {
   useEffect(() => {
     if (!head) return;
     let current = true;
-    dispatch(readPages(head)).then(
+    dispatch(readBestPages(head)).then(
       (pages) => current && setRead({ pages }),
       (error) => current && setRead({ problem: messageOf(error) }),
     );

@@ -1,0 +1,1 @@
+export { extractTextFromImage as recogniseLines } from 'expo-text-extractor';
