@@ -27,7 +27,7 @@ export { expect };
 /** Screens beneath the top one stay in the document, so these look only at what is showing. */
 export const button = (page, name) =>
   page
-    .getByRole('button', { name, exact: typeof name === 'string' })
+    .getByRole('button', { name: name === 'Back' ? /^Back( to .+)?$/ : name, exact: typeof name === 'string' })
     .filter({ visible: true })
     .last();
 export const text = (page, words) =>

@@ -50,7 +50,11 @@ export function Screen({ title, accessory, back, onBack = goBack, footer, tab, c
     <Ground tab={tab}>
       {back !== undefined && (
         <View style={screenStyles.column}>
-          <Tappable aria-label="Back" onPress={() => onBack()} style={styles.back}>
+          <Tappable
+            aria-label={back === 'Back' || back === 'Cancel' ? back : `Back to ${back}`}
+            onPress={() => onBack()}
+            style={styles.back}
+          >
             <ChevronLeft color={text} size={26} />
             <Eyebrow numberOfLines={1} style={styles.shrink}>
               {back}
