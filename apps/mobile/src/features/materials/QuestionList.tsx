@@ -10,7 +10,13 @@ import { useAppSelector } from '@/store/hooks';
 
 const FIRST_CONCEPTS = 5;
 
-/** The questions by concept, without their answers. */
+/** Some types share one prompt, so their content tells them apart. */
+function gistOf({ type, payload }: Question): string {
+  if (type === 'match') return `Match: ${payload.pairs.map(({ left }) => left).join(', ')}`;
+  if (type === 'fix') return `Fix the mistake: “${payload.spans.join(' ')}”`;
+  return payload.prompt;
+}
+
 export function QuestionList({ questions }: { questions: Question[] }) {
   const { questionTypes } = useAppSelector(selectAllowance);
   const [all, setAll] = useState(false);
@@ -21,9 +27,10 @@ export function QuestionList({ questions }: { questions: Question[] }) {
       {(all ? concepts : concepts.slice(0, FIRST_CONCEPTS)).map(([conceptId, asked]) => (
         <Column key={conceptId} gap="xs">
           <Body bold>{asked[0]?.concept}</Body>
-          {asked.map(({ id, type, payload }) => (
-            <Small key={id} soft>
-              {questionTypes.includes(type) ? payload.prompt : `${payload.prompt} (for subscribers)`}
+          {asked.map((question) => (
+            <Small key={question.id} soft>
+              {gistOf(question)}
+              {!questionTypes.includes(question.type) && ' (for subscribers)'}
             </Small>
           ))}
         </Column>
