@@ -1,4 +1,5 @@
 import { DARK, LIGHT, type Palette } from '@pilfer/shared/theme';
+import { createContext, use } from 'react';
 import { useColorScheme } from 'react-native';
 
 export * from '@pilfer/shared/theme';
@@ -9,7 +10,8 @@ export const FONT = {
   bold: 'NunitoSans_700Bold',
 } as const;
 
-/** Follows the phone's light or dark setting. */
-export function usePalette(): Palette {
-  return useColorScheme() === 'dark' ? DARK : LIGHT;
-}
+/** Follows the phone's light or dark setting. Only the root calls it, so that every part changes together. */
+export const useSystemPalette = (): Palette => (useColorScheme() === 'dark' ? DARK : LIGHT);
+
+export const PaletteContext = createContext(LIGHT);
+export const usePalette = (): Palette => use(PaletteContext);

@@ -10,7 +10,7 @@ import { entries } from '@/lib/entries';
 import { files } from '@/lib/files';
 import { createAppStore } from '@/store/create';
 import { openRecords } from '@/store/records';
-import { usePalette } from '@/theme';
+import { PaletteContext, useSystemPalette } from '@/theme';
 import { useAppFonts } from '@/theme/useAppFonts';
 import { Navigator } from './Navigator';
 import { StorageRefusal } from './StorageRefusal';
@@ -21,7 +21,7 @@ export function AppRoot() {
   const [status, setStatus] = useState(store.getState().records.status);
   const [attempt, setAttempt] = useState(0);
   const fontsSettled = useAppFonts();
-  const { ground } = usePalette();
+  const palette = useSystemPalette();
 
   useEffect(() => {
     void store.dispatch(openRecords()).then(() => setStatus(store.getState().records.status));
@@ -34,17 +34,19 @@ export function AppRoot() {
   }, [store, status]);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: ground }}>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.ground }}>
       <StatusBar style="auto" />
-      <Provider store={store}>
-        <ConfirmProvider>
-          {fontsSettled && status === 'ready' && <Navigator />}
-          {fontsSettled && (status === 'too-new' || status === 'unreadable') && (
-            <StorageRefusal cause={status} onRetry={() => setAttempt(attempt + 1)} />
-          )}
-        </ConfirmProvider>
-      </Provider>
-      <Toasts />
+      <PaletteContext value={palette}>
+        <Provider store={store}>
+          <ConfirmProvider>
+            {fontsSettled && status === 'ready' && <Navigator />}
+            {fontsSettled && (status === 'too-new' || status === 'unreadable') && (
+              <StorageRefusal cause={status} onRetry={() => setAttempt(attempt + 1)} />
+            )}
+          </ConfirmProvider>
+        </Provider>
+        <Toasts />
+      </PaletteContext>
     </GestureHandlerRootView>
   );
 }
