@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { QuietButton, RaisedButton } from '@/components/Buttons';
 import { useTask } from '@/components/useTask';
+import { selectSignedIn } from '@/features/account/selectors';
 import { SignInForm } from '@/features/account/SignInForm';
 import { useCourseForm } from '@/features/courses/CourseFields';
 import { selectCourses } from '@/features/courses/selectors';
@@ -50,6 +51,7 @@ function SignInStep(step: StepProps) {
   const dispatch = useAppDispatch();
   const [course] = useAppSelector(selectCourses);
   const [run, busy] = useTask();
+  const [arrivedSignedIn] = useState(useAppSelector(selectSignedIn));
   const finish = () =>
     run(async () => {
       await notices.askPermission();
@@ -62,6 +64,16 @@ function SignInStep(step: StepProps) {
       router.replace('/');
       if (course) router.push(`/course/${course.id}/add`);
     });
+  if (arrivedSignedIn)
+    return (
+      <Step
+        {...step}
+        mood="happy"
+        headline="You are signed in"
+        message="I keep a copy of your progress."
+        footer={<RaisedButton label="Add material" busy={busy} onPress={finish} />}
+      />
+    );
   return (
     <Step
       {...step}
