@@ -1,1 +1,1 @@
-export { CourseScreen as default } from '@/features/courses/CourseScreen';
+export { CourseOverviewScreen as default } from '@/features/courses/CourseOverviewScreen';

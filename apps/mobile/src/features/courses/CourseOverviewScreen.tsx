@@ -15,7 +15,7 @@ import { selectCourse } from './selectors';
 import { TopicList } from './TopicList';
 import { courseLine } from './words';
 
-export function CourseScreen() {
+export function CourseOverviewScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const course = useAppSelector((state) => selectCourse(state, id));
   if (!course) return <MissingCourse />;
