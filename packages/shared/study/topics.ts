@@ -41,7 +41,7 @@ function likeness(a: string[], b: string[]): number {
 
 /** The row that a heading of the notes belongs to: its own, or the drafted topic most like it. */
 function adoptiveRow(id: string, heading: string, rows: readonly TopicRow[]): TopicRow | undefined {
-  const own = rows.find((row) => row.id === id);
+  const own = rows.find((row) => row.id === id) ?? rows.find((row) => titleKey(row.firstTitle) === titleKey(heading));
   if (own || !rows.length) return own;
   const words = keyWords(heading);
   return rows
