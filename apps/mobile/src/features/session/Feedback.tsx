@@ -1,7 +1,7 @@
 import { choiceOf } from '@pilfer/shared/gate';
 import type { Question } from '@pilfer/shared/schemas';
 import Flag from 'lucide-react-native/icons/flag';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, Text, useWindowDimensions } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { QuietButton, RaisedButton } from '@/components/Buttons';
@@ -12,6 +12,9 @@ import { useAppSelector } from '@/store/hooks';
 import { RADIUS, SPACE, usePalette } from '@/theme';
 import type { Outcome } from './actions';
 import { quotePieces } from './quote';
+
+/** Bad question appears where Check was, so a double tap must not reach it. */
+const DOUBLE_TAP_MS = 500;
 
 function Quote({ question }: { question: Question }) {
   const { tones, highlight } = usePalette();
@@ -47,6 +50,12 @@ export function Feedback({ outcome: { question, correct }, last, onNext, onBad }
       ? `The answer is ${key}.`
       : 'The right answers are shown above.';
 
+  const [settled, setSettled] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
   useEffect(() => AccessibilityInfo.announceForAccessibility(`${verdict}. ${detail}`), [verdict, detail]);
 
   return (
@@ -66,7 +75,7 @@ export function Feedback({ outcome: { question, correct }, last, onNext, onBad }
       </ScrollView>
       <Column gap="none" centred>
         <RaisedButton label={last ? 'Finish' : 'Next'} onPress={onNext} />
-        <QuietButton label="Bad question" icon={Flag} tone="plain" onPress={onBad} />
+        <QuietButton label="Bad question" icon={Flag} tone="plain" disabled={!settled} onPress={onBad} />
       </Column>
     </Animated.View>
   );

@@ -1,5 +1,5 @@
 import type { Question, QuestionOf, QuestionType } from '@pilfer/shared/schemas';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { Line } from '@/components/Layout';
@@ -37,6 +37,8 @@ type Props = {
 /** The frame that every type of question shares. */
 export function Stage({ question, feedback, hint, accessory, action, children }: Props) {
   const { prompt } = question.payload;
+  const scroller = useRef<ScrollView>(null);
+  const keepAnswersInView = () => feedback && scroller.current?.scrollToEnd({ animated: false });
   const Prompt = prompt.length > LONG_PROMPT ? Subhead : Headline;
   // A heading can hold the answer, so the topic is named only afterwards.
   const topic = feedback && question.topic ? ` · ${question.topic}` : '';
@@ -46,7 +48,12 @@ export function Stage({ question, feedback, hint, accessory, action, children }:
         <Eyebrow numberOfLines={1} style={styles.fill}>{`${NAMES[question.type]}${topic}`}</Eyebrow>
         {accessory}
       </Line>
-      <ScrollView style={styles.fill} contentContainerStyle={screenStyles.column}>
+      <ScrollView
+        ref={scroller}
+        onLayout={keepAnswersInView}
+        style={styles.fill}
+        contentContainerStyle={screenStyles.column}
+      >
         <Animated.View testID={`question-${question.id}`} entering={FadeIn.duration(180)} style={styles.content}>
           <Prompt role="heading">{prompt}</Prompt>
           {hint !== undefined && !feedback && <Small soft>{hint}</Small>}
