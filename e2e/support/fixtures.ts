@@ -13,7 +13,8 @@ export const test = base.extend({
     },
     { scope: 'worker', timeout: 120_000 },
   ],
-  baseURL: ({ server }, provide) => provide(server.url),
+  // The package's test points this at the server that it has installed.
+  baseURL: ({ server }, provide) => provide(process.env.PREVIEW_URL ?? server.url),
   page: async ({ page }, provide) => {
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.message));

@@ -2,14 +2,18 @@ import { button, expect, text } from './fixtures';
 import { storedRows } from './seed';
 
 const stage = (page) => page.getByTestId(/^question-/).filter({ visible: true });
-export const tile = (page, name) => stage(page).getByRole('button', { name, exact: true }).first();
+const withAnyBadge = (name) => new RegExp(`^(.: )?${name.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&')}$`);
+export const tile = (page, name) =>
+  stage(page)
+    .getByRole('button', { name: withAnyBadge(name) })
+    .first();
 const pin = (page, at) => stage(page).getByRole('button', { name: new RegExp(`^Pin ${at + 1},`) });
 const check = (page) => button(page, 'Check').click();
 
 export const stepsShown = (page) =>
   stage(page)
     .getByRole('button')
-    .evaluateAll((rows) => rows.map((row) => row.getAttribute('aria-label')));
+    .evaluateAll((rows) => rows.map((row) => row.getAttribute('aria-label').replace(/^\d: /, '')));
 
 const PLAYERS = {
   async mcq(page, { options, answer }, right) {

@@ -12,6 +12,7 @@ import { photoOf, textPdf } from '../../apps/api/src/services/reading/testing';
 import { aMaterial, aSession, CELL_NOTES } from '../../apps/api/src/testing/rows';
 import { spawnServer } from '../../apps/api/src/testing/server-process';
 import { send, type Student } from '../../apps/api/src/testing/student';
+import { tool } from '../lib/shell';
 
 const scratch = mkdtempSync(join(tmpdir(), 'pilfer-package-'));
 
@@ -59,6 +60,7 @@ async function tryInstalled(kind: string, source: string): Promise<void> {
   try {
     const student = await server.signIn();
     await servesPreview(server.url, project);
+    await tool('@playwright/test', ['test', '--grep', 'check 1:'], { env: { PREVIEW_URL: server.url } });
     await readsPdfAndPhoto(student);
     await student.push({ table: 'session', row: aSession(crypto.randomUUID()) });
     assert.equal(await server.stop(), 0);

@@ -49,8 +49,9 @@ export function Tile({ label, look, badge, note, compact, onPress, style }: Prop
   };
   return (
     <Tappable
-      aria-label={[label, look !== 'idle' && look, note].filter(Boolean).join(', ')}
-      accessibilityHint={badge}
+      aria-label={[badge === undefined ? label : `${badge}: ${label}`, look !== 'idle' && look, note]
+        .filter(Boolean)
+        .join(', ')}
       disabled={!onPress}
       onPress={press}
       style={[styles.tile, !compact && styles.roomy, colours, style]}
