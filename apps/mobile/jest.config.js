@@ -16,6 +16,8 @@ const project = (platform) => {
     preset: `jest-expo/${platform}`,
     transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
     transformIgnorePatterns: [`/node_modules/(?!\\.pnpm|${ES_MODULES})`],
+    // The shared package gets Babel's helpers from here.
+    modulePaths: ['<rootDir>/node_modules'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     setupFiles: ['<rootDir>/src/test/nativeMocks.js'],
     testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
