@@ -17,6 +17,7 @@ import type { Plan, PlanId } from '@/lib/billing/types';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { usePalette } from '@/theme';
 import { buyPlan } from './actions';
+import { LegalLinks } from './LegalLinks';
 import { PlanChoice, rateOf } from './PlanChoice';
 import { PretendStoreCard } from './PretendStoreCard';
 import { RestoreButton } from './RestoreButton';
@@ -100,6 +101,7 @@ export function PaywallScreen() {
       {trouble !== undefined && <Banner message={trouble} actions={[{ label: 'Try again', onPress: reload }]} />}
       {!plans && trouble === undefined && <ActivityIndicator aria-label="Loading plans" />}
       <RestoreButton />
+      <LegalLinks />
       {pretendStore && <PretendStoreCard store={pretendStore} onChange={reload} />}
     </Screen>
   );
