@@ -7,7 +7,7 @@ import { writeQuestions } from '@pilfer/shared/writer';
 import { NOTES } from './notes';
 
 let latest = FIRST_STAMP;
-export const stamp = () => (latest = nextStamp(latest, 1, 'seed'));
+const stamp = () => (latest = nextStamp(latest, 1, 'seed'));
 
 export const GUARDED = ['Scrollo', 'Loopreel'];
 export const SUBSCRIBED = { table: 'entitlement', row: { id: 'only', isPro: true, plan: 'yearly', expiresAt: null } };

@@ -32,7 +32,7 @@ function faultOf(draft: Draft, evidence: Evidence): string | null {
 }
 
 /** Two questions that share one of these are the same question. */
-export function signaturesOf(draft: Draft): string[] {
+function signaturesOf(draft: Draft): string[] {
   const choice = choiceOf(draft);
   const signatures = choice
     ? [meaningOf(choice.stem), `${fold(draft.source.quote)} = ${fold(choice.key)}`]

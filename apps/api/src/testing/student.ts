@@ -46,7 +46,7 @@ export async function eventually<Value>(
   throw new Error(`Gave up waiting for ${what}`);
 }
 
-export function formOf(material: Material, files: TestFile[]): FormData {
+function formOf(material: Material, files: TestFile[]): FormData {
   const form = new FormData();
   form.append('material', JSON.stringify(material));
   for (const { name = 'notes.pdf', type = 'application/pdf', bytes } of files) {
@@ -115,5 +115,5 @@ export class Student {
   }
 }
 
-export const isSettled = ({ status, writing }: Processing) =>
+const isSettled = ({ status, writing }: Processing) =>
   status !== 'extracting' && writing.state !== 'queued' && writing.state !== 'running';

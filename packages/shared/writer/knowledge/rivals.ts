@@ -55,7 +55,7 @@ function rankedRivalsOf(term: Term, knowledge: Knowledge): Rival[] {
 
 const statementRoots = new WeakMap<Statement, Set<string>>();
 
-export function rootsIn(statement: Statement): Set<string> {
+function rootsIn(statement: Statement): Set<string> {
   const roots = statementRoots.get(statement) ?? new Set(rootsOf(statement.text));
   statementRoots.set(statement, roots);
   return roots;

@@ -21,7 +21,7 @@ function isBreak(before: string, after: string): boolean {
   return !isInitial && !isSpecies && !isOrdinal;
 }
 
-export function splitSentences(text: string): string[] {
+function splitSentences(text: string): string[] {
   const sentences: string[] = [];
   let start = 0;
   for (const { 0: mark, index } of text.matchAll(BREAK)) {

@@ -9,7 +9,6 @@ const FIRST_CONFIG: Row<'lock'> = { id: ONLY, enabled: true, schedule: ALL_DAY_S
 
 /** What the student asked for. */
 export const selectLockConfig = (state: AppState) => state.records.tables.lock[ONLY] ?? FIRST_CONFIG;
-export const selectScheduleDays = (state: AppState) => selectLockConfig(state).schedule.days;
 export const selectOnboarded = (state: AppState) => state.records.tables.device[ONLY]?.onboarded ?? false;
 
 export const selectShieldStatus = (state: AppState) => state.lock.report?.status;

@@ -75,7 +75,7 @@ export const replaceFiles =
   };
 
 /** Commits the server's account of a material, and asks for the sync that follows its work. */
-export const takeProcessing =
+const takeProcessing =
   (reply: unknown): Thunk<Promise<void>> =>
   async (dispatch) => {
     const row = uploadReplySchema.parse(reply);

@@ -32,7 +32,7 @@ const selectQuestionsByCourse = createSelector([selectQuestions], (questions) =>
   groupBy(questions, (question) => question.courseId),
 );
 
-export const selectCourseQuestions = (state: AppState, courseId: string) =>
+const selectCourseQuestions = (state: AppState, courseId: string) =>
   selectQuestionsByCourse(state).get(courseId) ?? NO_QUESTIONS;
 
 const selectTopicShapes = createSelector(
@@ -71,5 +71,3 @@ export const selectPlayable = createSelector(
         (question.type !== 'label' || pictures[question.sourceMaterialId]?.keys.includes(question.image.key)),
     ),
 );
-
-export const selectPlayableCount = (state: AppState) => selectPlayable(state).length;

@@ -4,7 +4,6 @@ import { createShield } from './shield';
 export const shield = createShield(driver);
 
 export { preview } from './device';
-export { ShieldError } from './error';
 export { appIdsOf } from './selection';
 export { planInForce } from './shield';
 export type {

@@ -2,7 +2,7 @@ import { ownersOf } from '@pilfer/shared/sync';
 import type { Tables } from './slice';
 import type { Held, RowName, Table } from './tables';
 
-export const everyRow = (tables: Tables): Held[] =>
+const everyRow = (tables: Tables): Held[] =>
   (Object.keys(tables) as Table[]).flatMap((table) =>
     Object.values(tables[table]).map((row) => ({ table, row }) as Held),
   );
