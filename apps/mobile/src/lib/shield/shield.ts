@@ -1,4 +1,5 @@
 import { BLANK_PLAN, type LockPlan } from '@pilfer/shared/lock';
+import { createTurns } from '../turns';
 import { withFocus, withoutFocus, withSchedule, withTrip, withUnlock } from './edits';
 import { ShieldError } from './error';
 import { NOTHING_STORED, parseStored } from './stored';
@@ -16,12 +17,7 @@ export function createShield(driver: Driver, clock: () => number = () => Date.no
   driver.watch(announce);
 
   // Calls that wait for the student stay out of this queue, or an open picker would hold up every other call.
-  let queue: Promise<unknown> = Promise.resolve();
-  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = queue.then(work);
-    queue = result.catch(() => undefined);
-    return result;
-  }
+  const inTurn = createTurns();
 
   const write = (plan: LockPlan, token: string | null) =>
     driver.write(JSON.stringify({ ...NOTHING_STORED, plan, token }));
