@@ -1,6 +1,7 @@
 import type { Event } from '@notifee/react-native';
 import { NativeModules } from 'react-native';
 import { shieldModule } from '../../../modules/shield';
+import { createTurns } from '../turns';
 import { type Notice, NOTICE_IDS, noticesDue } from './due';
 import type { Notices, NoticeTarget } from './types';
 
@@ -12,7 +13,7 @@ const library: Notifee | null = NativeModules.NotifeeApiModule ? require('@notif
 
 const listeners = new Set<(target: NoticeTarget) => void>();
 let unheard: NoticeTarget | null = null;
-let queue: Promise<unknown> = Promise.resolve();
+const inTurn = createTurns();
 
 function opened(target: NoticeTarget) {
   unheard = listeners.size === 0 ? target : null;
@@ -70,8 +71,7 @@ export const notices: Notices = {
   },
   async schedule(plan, now) {
     if (!library) return;
-    queue = queue.then(() => replacePending(library, noticesDue(plan, now))).catch(() => undefined);
-    await queue;
+    await inTurn(() => replacePending(library, noticesDue(plan, now))).catch(() => undefined);
   },
   onOpen(listener) {
     listeners.add(listener);
